@@ -1,0 +1,156 @@
+// How a journal takes pushed changes. The later edit stands, and text that loses to an edit made
+// without seeing it is kept as a `replaced` record. Taking a change twice changes nothing.
+import { dequal } from 'dequal/lite';
+import { toInstant } from '../days';
+import type { DataOf } from '../records/kinds';
+import type { RecordRef, Revision, SyncedRecord } from '../records/record';
+import { refused } from './checkChange';
+import { API_ERRORS } from './errors';
+import type { Change, ChangeResult } from './protocol';
+import {
+  asSeenBy,
+  gameRecordId,
+  holdsSeatOf,
+  isRevealed,
+  roundIds,
+  type Membership,
+} from './secrecy';
+import { clampStamp, isLater } from './stamps';
+
+// A repeat from further back is taken as a crossed edit, which loses nothing either.
+const REMEMBERED_CHANGES = 16;
+
+export interface JournalRow extends SyncedRecord {
+  deviceId: string;
+  /** The changes that stood here before, latest first. */
+  earlierChangeIds: string[];
+}
+
+export interface MergeInput {
+  member: Membership;
+  deviceId: string;
+  now: number;
+  /** The journal's version counter. */
+  version: number;
+  /** Those of `rowsNeededFor(changes)` that exist. */
+  rows: Iterable<JournalRow>;
+  /** Changes to this one journal that passed `checkChange`. */
+  changes: readonly Change[];
+}
+
+export interface MergeOutcome {
+  /** In the order of the changes. */
+  results: ChangeResult[];
+  writes: JournalRow[];
+  version: number;
+}
+
+type RowRef = Pick<RecordRef, 'kind' | 'id'>;
+
+const keyOf = ({ kind, id }: RowRef): string => `${kind}/${id}`;
+
+export function rowsNeededFor(changes: readonly Change[]): RowRef[] {
+  return changes.flatMap(({ kind, id, changeId }) =>
+    kind === 'gameAnswer'
+      ? roundIds(id).map((answerId) => ({ kind, id: answerId }))
+      : [
+          { kind, id },
+          { kind: 'replaced', id: changeId },
+        ],
+  );
+}
+
+export function mergeChanges(input: MergeInput): MergeOutcome {
+  const { member, deviceId, now } = input;
+  const rows = new Map(Array.from(input.rows, (row) => [keyOf(row), row]));
+  const writes = new Map<string, JournalRow>();
+  let { version } = input;
+
+  const findAnswer = (id: string) => rows.get(keyOf({ kind: 'gameAnswer', id }));
+
+  function write(row: Omit<JournalRow, 'version'>): JournalRow {
+    const written = { ...row, version: ++version };
+    rows.set(keyOf(row), written);
+    writes.set(keyOf(row), written);
+    return written;
+  }
+
+  function shown(row: JournalRow): SyncedRecord {
+    const { deviceId, earlierChangeIds, ...record } = row;
+    return asSeenBy(member, record, findAnswer);
+  }
+
+  function applied({ changeId, updatedAt }: Change, row: JournalRow): ChangeResult {
+    if (row.changeId !== changeId) return { changeId, status: 'applied', current: shown(row) };
+    const restamped = row.updatedAt !== updatedAt && { updatedAt: row.updatedAt };
+    return { changeId, status: 'applied', version: row.version, ...restamped };
+  }
+
+  function keepLoser(loser: Revision, winner: Revision): void {
+    if (loser.deletedAt || loser.kind === 'gameMark' || dequal(loser.data, winner.data)) return;
+    const stamp = toInstant(now);
+    write({
+      journalId: loser.journalId,
+      kind: 'replaced',
+      id: loser.changeId,
+      changeId: loser.changeId,
+      updatedAt: stamp,
+      deletedAt: stamp,
+      data: { kind: loser.kind, recordId: loser.id, data: loser.data },
+      deviceId,
+      earlierChangeIds: [],
+    });
+  }
+
+  function gameRefusal(change: Change, crossed: boolean): string | undefined {
+    if (change.kind !== 'gameAnswer' && change.kind !== 'gameMark') return undefined;
+    const data = change.data as DataOf<'gameAnswer'> | null;
+    const ownIds = data ? [gameRecordId(data.date, data.seat)] : roundIds(change.id);
+    if (!ownIds.includes(change.id)) return 'The id of a game record is its date and seat.';
+    if (!holdsSeatOf(change.id, member)) return 'Only your partner can play their side.';
+    if (change.kind === 'gameMark') return undefined;
+    if (data && !(data.answer && data.guess)) return 'Give both an answer and a guess.';
+    if (isRevealed(change.id, findAnswer)) return "An answer can't be changed after the reveal.";
+    // A replaced version would show the answer to the partner, so the first to arrive stands.
+    return crossed ? 'You already answered this one on another device.' : undefined;
+  }
+
+  function take(change: Change): ChangeResult {
+    const { baseVersion, ...revision } = change;
+    const { changeId } = change;
+    const current = rows.get(keyOf(change));
+    const earlier = current ? [current.changeId, ...current.earlierChangeIds] : [];
+    if (current && earlier.includes(changeId)) return applied(change, current);
+    if (current && rows.has(keyOf({ kind: 'replaced', id: changeId }))) {
+      return { changeId, status: 'superseded', current: shown(current) };
+    }
+    if (member.linkState === 'unlinked') return refused(changeId, API_ERRORS.journal_closed[1]);
+
+    const crossed = !!current && current.version !== baseVersion && current.deviceId !== deviceId;
+    const reason = gameRefusal(change, crossed);
+    if (reason)
+      return { ...refused(changeId, reason), ...(current && { current: shown(current) }) };
+
+    revision.updatedAt = clampStamp(revision.updatedAt, current, now);
+    revision.deletedAt &&= clampStamp(revision.deletedAt, undefined, now);
+    if (current && !isLater(revision, current)) {
+      if (current.deviceId !== deviceId) keepLoser(revision, current);
+      return { changeId, status: 'superseded', current: shown(current) };
+    }
+
+    if (crossed) keepLoser(current, revision);
+    const earlierChangeIds = earlier.slice(0, REMEMBERED_CHANGES);
+    const row = write({ ...revision, deviceId, earlierChangeIds });
+    if (row.kind === 'gameAnswer' && isRevealed(row.id, findAnswer)) {
+      // The first answer went out without its text. A new version sends it again.
+      const first = roundIds(row.id)
+        .map(findAnswer)
+        .find((answer) => answer !== row);
+      if (first) write(first);
+    }
+    return applied(change, row);
+  }
+
+  const results = input.changes.map(take);
+  return { results, writes: [...writes.values()], version };
+}

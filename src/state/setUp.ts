@@ -1,0 +1,34 @@
+import { NO_ENTITLEMENT } from '@/domain/entitlement';
+import { openJournalOf, PERSONAL, type Mode } from '@/domain/journals';
+import { PROFILE_ID, type DataOf } from '@/domain/records/kinds';
+import type { Core } from './core';
+
+/** The first set-up on a device leads to the paywall; later ones don't. */
+function enterMode({ settings, visiting }: Core, mode: Mode): Promise<void> {
+  visiting.setState({ journalId: null });
+  return settings.update((current) => ({ mode, offerPending: current.mode === null }));
+}
+
+/** Opens a couple journal with this user as its owner, and gives its id. */
+export async function startCoupleJournal(
+  core: Core,
+  couple: Pick<DataOf<'couple'>, 'startDate' | 'names'>,
+): Promise<string> {
+  const { services, settings, edits } = core;
+  // A journal that is already open is one whose set-up was cut short.
+  const id = openJournalOf(settings.getState().journals)?.id ?? services.crypto.uuid();
+  const journal = { id, seat: 'owner', linkState: 'none', closedAt: null } as const;
+  await settings.update(({ journals }) => ({
+    journals: openJournalOf(journals)
+      ? journals
+      : [...journals, { ...journal, entitlement: NO_ENTITLEMENT }],
+  }));
+  await edits.save({ journalId: id, kind: 'couple', id }, couple);
+  await enterMode(core, 'couple');
+  return id;
+}
+
+export async function startSingleJournal(core: Core, profile: DataOf<'profile'>): Promise<void> {
+  await core.edits.save({ journalId: PERSONAL, kind: 'profile', id: PROFILE_ID }, profile);
+  await enterMode(core, 'single');
+}

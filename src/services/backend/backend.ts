@@ -25,6 +25,18 @@ export class CloudProblem extends Problem {
   }
 }
 
+export function unreachable(retryAfterMs = 0): CloudProblem {
+  const message = "Can't reach the server. Check your connection and try again.";
+  return new CloudProblem('unreachable', message, retryAfterMs);
+}
+
+export function failedWith(
+  error: unknown,
+  ...codes: CloudProblem['code'][]
+): error is CloudProblem {
+  return error instanceof CloudProblem && codes.includes(error.code);
+}
+
 export interface Backend {
   /** `POST /auth/code` */
   requestCode(email: string): Promise<void>;

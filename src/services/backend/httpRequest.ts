@@ -1,0 +1,43 @@
+// One request to the API. Only the API's own shapes are believed: a hotel's sign-in page or a
+// proxy's error page counts as no answer, so it can neither empty the queue nor sign anyone out.
+import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
+import { strFromU8 } from 'fflate';
+import type * as z from 'zod';
+import { API_ERRORS, type ApiErrorCode } from '@/domain/sync/errors';
+import { errorReply } from '@/domain/sync/protocol';
+import { CloudProblem, unreachable } from './backend';
+
+const USUAL_TIMEOUT_MS = 20_000;
+
+function errorIn(body: unknown): z.output<typeof errorReply>['error'] | undefined {
+  try {
+    // A photo's refusal arrives as bytes, as the photo would have.
+    const isBytes = body instanceof ArrayBuffer || body instanceof Uint8Array;
+    return errorReply.parse(isBytes ? JSON.parse(strFromU8(new Uint8Array(body))) : body).error;
+  } catch {
+    return undefined;
+  }
+}
+
+function problemIn({ data, headers, status }: AxiosResponse): CloudProblem {
+  const retryAfterMs = Number(headers['retry-after']) * 1000 || 0;
+  const error = errorIn(data);
+  if (error) return new CloudProblem(error.code as ApiErrorCode, error.message, retryAfterMs);
+  const [tooLarge, message] = API_ERRORS.too_large;
+  return status === tooLarge ? new CloudProblem('too_large', message) : unreachable(retryAfterMs);
+}
+
+export async function request<Reply>(
+  http: AxiosInstance,
+  config: AxiosRequestConfig,
+  reply: z.ZodType<Reply>,
+): Promise<Reply> {
+  if (!http.defaults.baseURL) throw unreachable();
+  const response = await http
+    .request({ timeout: USUAL_TIMEOUT_MS, validateStatus: null, ...config })
+    .catch(() => Promise.reject(unreachable()));
+  if (response.status < 200 || response.status >= 300) throw problemIn(response);
+  const checked = reply.safeParse(response.status === 204 ? {} : response.data);
+  if (!checked.success) throw unreachable();
+  return checked.data;
+}

@@ -10,12 +10,21 @@ import { startInbox, type Inbox } from './inbox';
 
 export const ROOT = path.resolve(__dirname, '../..');
 
+// Here every account signs in from one address, and several servers may share one PostgreSQL.
+const LOCAL_LIMITS = {
+  DATABASE_CONNECTIONS: '4',
+  REQUESTS_PER_MINUTE: '1000000',
+  CODES_PER_EMAIL_PER_HOUR: '1000000',
+  SIGN_INS_PER_IP_PER_HOUR: '1000000',
+};
+
 export interface RunningApi {
   url: string;
   pid: number | undefined;
   /** All that it has logged so far. */
   log(): string;
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  /** Resolves to its exit code, or to null if the signal killed it. */
+  stop(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 export interface ThrowawayStack {
@@ -39,7 +48,7 @@ export async function startApi(
   };
   const child = spawn(process.execPath, nodeArguments, {
     cwd: ROOT,
-    env: { ...process.env, ...defaults, PORT, ...settings },
+    env: { ...process.env, ...defaults, ...LOCAL_LIMITS, PORT, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
   let log = '';
@@ -61,6 +70,7 @@ export async function startApi(
     async stop(signal = 'SIGTERM') {
       child.kill(signal);
       await closed;
+      return child.exitCode;
     },
   };
 }

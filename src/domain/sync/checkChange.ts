@@ -1,6 +1,10 @@
-import type * as z from 'zod';
+import * as z from 'zod';
+import * as field from '../records/fields';
 import { belongsIn, isKind, PROFILE_ID, rulesOf, type DataOf } from '../records/kinds';
 import { change as changeSchema, LIMITS, type Change, type ChangeResult } from './protocol';
+
+// Schemas let unknown fields through, but this one is read in records of every kind.
+const photoUse = z.object({ photoIds: z.array(field.uuid).optional() });
 
 export function refused(changeId: string, reason: string): ChangeResult {
   return { changeId, status: 'refused', reason };
@@ -29,6 +33,8 @@ function checkData(kind: string, journalId: string, data: object | null): object
   }
   const parsed = schema.safeParse(data);
   if (!parsed.success) return describeIssue(parsed.error);
+  const { error } = photoUse.safeParse(parsed.data);
+  if (error) return describeIssue(error);
   if (kind !== 'replaced') return parsed.data;
   const replaced = parsed.data as DataOf<'replaced'>;
   const content = checkData(replaced.kind, journalId, replaced.data);

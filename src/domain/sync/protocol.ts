@@ -14,6 +14,7 @@ export const LIMITS = {
   recordDepth: 8,
   photoBytes: 10 * 1024 * 1024,
   waitSeconds: 25,
+  journalsPerAccount: 50,
 };
 
 export const SIGN_IN_CODE_LENGTH = 6;

@@ -1,0 +1,103 @@
+// Reading and writing a journal's rows. Versions are handed out by the statement that updates the
+// journal's own row, so they become visible in order and a pull can never step over one.
+import { photoIdsOf, type SyncedRecord } from '@/domain/records/record';
+import type { JournalRow } from '@/domain/sync/merge';
+import type { Membership } from '@/domain/sync/secrecy';
+import type { Sql } from './database';
+import { HELD, JOURNAL_AND_MEMBERSHIP, JOURNAL_ID, type Journal } from './journals';
+
+/** A record whose data is still JSON text. */
+export type Stored<Row extends SyncedRecord> = Omit<Row, 'data'> & { data: string | null };
+
+export const RECORD = `kind, id, version, change_id as "changeId", updated_at as "updatedAt",
+  deleted_at as "deletedAt", data`;
+
+/** Roughly what a row takes besides its data, so that markers count towards the limit too. */
+const ROW_OVERHEAD = 200;
+
+export function parsed<Row extends { data: string | null }>(
+  row: Row,
+): Omit<Row, 'data'> & { data: object | null } {
+  return { ...row, data: row.data === null ? null : (JSON.parse(row.data) as object) };
+}
+
+/** A journal and some of its rows, as they stood at one moment. */
+export interface Excerpt extends Journal, Membership {
+  textSize: number;
+  rows: Stored<JournalRow>[];
+}
+
+export async function readExcerpt(
+  sql: Sql,
+  userId: string,
+  journalId: string,
+  wanted: readonly Pick<JournalRow, 'kind' | 'id'>[],
+): Promise<Excerpt | undefined> {
+  const [excerpt] = await sql.query<Excerpt>(
+    `select ${JOURNAL_AND_MEMBERSHIP}, text_size as "textSize", (
+       select coalesce(json_agg(found), '[]')
+       from json_to_recordset($3) as wanted (kind text, id text), lateral (
+         select ${RECORD}, $2::text as "journalId", device_id as "deviceId",
+           earlier_change_ids as "earlierChangeIds"
+         from records where journal_key = key and kind = wanted.kind and id = wanted.id limit 1
+       ) found
+     ) as rows
+     from journals where ${HELD} and ${JOURNAL_ID} = $2`,
+    [userId, journalId, JSON.stringify(wanted)],
+  );
+  return excerpt;
+}
+
+/**
+ * The number after which a journal's next versions follow. It keeps up with the clock, so that a
+ * restored database never gives out again a version that devices know from before.
+ */
+export function versionBase({ version }: Journal): number {
+  return Math.max(version, Date.now() * 1000);
+}
+
+/**
+ * Stores rows in one statement, unless the journal changed since it was read.
+ * `before` holds the rows that they replace.
+ */
+export async function storeRows(
+  sql: Sql,
+  journal: Journal,
+  writes: readonly Omit<JournalRow, 'journalId'>[],
+  before: readonly Pick<Stored<JournalRow>, 'data'>[],
+): Promise<boolean> {
+  const rows = writes.map((row) => ({
+    kind: row.kind,
+    id: row.id,
+    version: row.version,
+    change_id: row.changeId,
+    updated_at: row.updatedAt,
+    deleted_at: row.deletedAt,
+    data: row.data && JSON.stringify(row.data),
+    photo_ids: photoIdsOf(row),
+    device_id: row.deviceId,
+    earlier_change_ids: row.earlierChangeIds,
+  }));
+  const sizeOf = (list: typeof before): number =>
+    list.reduce((sum, { data }) => sum + ROW_OVERHEAD + (data?.length ?? 0), 0);
+  const version = rows.reduce((highest, row) => Math.max(highest, row.version), journal.version);
+  const advanced = await sql.query(
+    `with advanced as (
+       update journals set version = $3, text_size = text_size + $4
+       where key = $1 and xmin = $2 returning key
+     ), written as (
+       insert into records
+       select key, kind, id, version, change_id, updated_at, deleted_at, data,
+         photo_ids, device_id, earlier_change_ids
+       from advanced, json_populate_recordset(null::records, $5)
+       on conflict (journal_key, kind, id) do update set
+         version = excluded.version, change_id = excluded.change_id,
+         updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
+         data = excluded.data, photo_ids = excluded.photo_ids,
+         device_id = excluded.device_id, earlier_change_ids = excluded.earlier_change_ids
+     )
+     select from advanced`,
+    [journal.key, journal.rowTag, version, sizeOf(rows) - sizeOf(before), JSON.stringify(rows)],
+  );
+  return advanced.length > 0;
+}

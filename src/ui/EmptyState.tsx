@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { space, type Pastel } from '@/theme/tokens';
+import { Button, type Action } from './Button';
+import type { IconName } from './Icon';
+import { Illustration } from './Illustration';
+import { Column } from './layout';
+import { Text } from './Text';
+
+export interface EmptyStateProps {
+  icon: IconName;
+  tone: Pastel;
+  title: string;
+  message: string;
+  /** The next step. */
+  action?: Action | undefined;
+}
+
+export function EmptyState({ icon, tone, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <Column gap="xl" align="center" style={styles.empty}>
+      <Illustration icon={icon} tone={tone} />
+      <Column gap="sm" style={styles.words}>
+        <Text role="heading" aria-level={2} variant="figure" centered>
+          {title}
+        </Text>
+        <Text soft centered>
+          {message}
+        </Text>
+      </Column>
+      {action && <Button {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: { paddingVertical: space.xxl },
+  words: { width: '100%', maxWidth: 310 },
+});

@@ -1,0 +1,83 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Loading } from '@/state/recordHooks';
+import { space } from '@/theme/tokens';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import { Column } from './layout';
+import { LoadState } from './LoadState';
+import { Screen } from './Screen';
+import { ScreenFrame, type FrameProps } from './ScreenFrame';
+import { Section } from './Section';
+
+interface ListScreenProps<Item> extends FrameProps {
+  /** A string among the items is a section's title. */
+  items: readonly (Item | string)[];
+  /** Give a memoised component, so that a change to one item redraws only that one. */
+  renderItem(item: Item): ReactNode;
+  columns?: number;
+  loading?: Loading;
+  /** The screen's action moves into it, unless it has its own. */
+  empty: EmptyStateProps;
+  /** Scrolls with the list, above its first item. */
+  lead?: ReactNode;
+}
+
+const GUTTER = space.md / 2;
+
+/** A screen whose list mounts only what is in view. */
+export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>): ReactNode {
+  const { items, renderItem, columns = 1, loading, empty, lead, ...frame } = props;
+  const trouble = loading && loading.status !== 'ready' && <LoadState {...loading} />;
+
+  if (items.length === 0) {
+    return trouble ? (
+      <Screen {...frame}>{trouble}</Screen>
+    ) : (
+      <Screen {...frame} action={undefined} centered>
+        <EmptyState action={frame.action && { icon: 'add', ...frame.action }} {...empty} />
+      </Screen>
+    );
+  }
+  return (
+    <ScreenFrame {...frame}>
+      {({ contentContainerStyle, ...scroll }) => (
+        <FlashList
+          {...scroll}
+          contentContainerStyle={[contentContainerStyle, { paddingHorizontal: space.xl - GUTTER }]}
+          data={items}
+          numColumns={columns}
+          // A new record at the top should come into view, not push the list down unseen.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+          getItemType={(item) => typeof item}
+          overrideItemLayout={(layout, item) => {
+            layout.span = typeof item === 'string' ? columns : 1;
+          }}
+          ListHeaderComponent={
+            trouble || lead ? (
+              <Column style={styles.cell}>
+                {trouble}
+                {lead}
+              </Column>
+            ) : null
+          }
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <View style={styles.title}>
+                <Section title={item} />
+              </View>
+            ) : (
+              <View style={styles.cell}>{renderItem(item)}</View>
+            )
+          }
+        />
+      )}
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  cell: { flexGrow: 1, paddingHorizontal: GUTTER, paddingBottom: space.md },
+  title: { paddingHorizontal: GUTTER },
+});

@@ -1,0 +1,58 @@
+import { Picker } from '@react-native-picker/picker';
+import { useState, type ReactNode } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useTheme } from '@/theme/useTheme';
+import { Field, FieldFace, type FieldProps } from './Field';
+import { Touchable } from './Touchable';
+
+interface PickerFieldProps<Value> extends FieldProps<Value> {
+  options: readonly { value: Value; label: string }[];
+}
+
+/** One of many options, chosen in the system's picker. */
+export function PickerField<Value extends string>({ options, value, onChange, ...labels }: PickerFieldProps<Value>): ReactNode {
+  const theme = useTheme();
+  const [wheelShown, setWheelShown] = useState(false);
+  const chosen = options.find((option) => option.value === value);
+  const text = chosen?.label ?? 'Choose one';
+  const face = <FieldFace text={text} icon="chevron-down" isEmpty={!chosen} invalid={!!labels.error} />;
+  const picker = (
+    <Picker
+      aria-label={labels.label}
+      selectedValue={value}
+      onValueChange={(picked) => onChange(picked)}
+      itemStyle={{ color: theme.text }}
+      style={Platform.OS !== 'ios' && styles.overFace}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+  // iOS draws a wheel in place. Elsewhere the picker is a button that opens a list.
+  return (
+    <Field {...labels}>
+      {Platform.OS === 'ios' ? (
+        <>
+          <Touchable
+            aria-label={`${labels.label}, ${text}`}
+            aria-expanded={wheelShown}
+            onPress={() => setWheelShown(!wheelShown)}
+          >
+            {face}
+          </Touchable>
+          {wheelShown && picker}
+        </>
+      ) : (
+        <View>
+          {face}
+          {picker}
+        </View>
+      )}
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({
+  overFace: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+});

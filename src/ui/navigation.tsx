@@ -1,0 +1,21 @@
+import { router, Stack, useNavigation } from 'expo-router';
+import type { ReactNode } from 'react';
+
+// Screens are see-through, so one that slid over another would show both at once.
+export const STACK_OPTIONS = { headerShown: false, animation: 'fade', animationDuration: 160 } as const;
+
+export function PlainStack(): ReactNode {
+  return <Stack screenOptions={STACK_OPTIONS} />;
+}
+
+/** A screen that a link opened has nothing behind it, and goes to the start instead. */
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+/** Gives a function that drops every open screen and shows the first one of the current mode. */
+export function useGoHome(): () => void {
+  const root = useNavigation<{ reset(state: { routes: { name: string }[] }): void }>('/');
+  return () => root.reset({ routes: [{ name: 'index' }] });
+}

@@ -11,6 +11,7 @@ import {
   asSeenBy,
   gameRecordId,
   holdsSeatOf,
+  isGameRecord,
   isRevealed,
   roundIds,
   type Membership,
@@ -103,7 +104,7 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
   }
 
   function gameRefusal(change: Change, crossed: boolean): string | undefined {
-    if (change.kind !== 'gameAnswer' && change.kind !== 'gameMark') return undefined;
+    if (!isGameRecord(change)) return undefined;
     const data = change.data as DataOf<'gameAnswer'> | null;
     const ownIds = data ? [gameRecordId(data.date, data.seat)] : roundIds(change.id);
     if (!ownIds.includes(change.id)) return 'The id of a game record is its date and seat.';

@@ -13,6 +13,15 @@ export interface Membership {
 
 export type FindAnswer = (id: string) => Pick<Revision, 'deletedAt'> | undefined;
 
+export function isGameRecord({ kind }: Pick<Revision, 'kind'>): boolean {
+  return kind === 'gameAnswer' || kind === 'gameMark';
+}
+
+/** Whether this is an answer that came without its text. */
+export function isWithheld({ kind, data }: Revision): boolean {
+  return kind === 'gameAnswer' && data !== null && !('answer' in data);
+}
+
 export function gameRecordId(date: Day, seat: Seat): string {
   return `${date}:${seat}`;
 }

@@ -1,6 +1,6 @@
 import type { Entitlement } from '@/domain/entitlement';
 import { Problem } from '@/domain/problem';
-import type { ApiErrorCode } from '@/domain/sync/errors';
+import { API_ERRORS, type ApiErrorCode } from '@/domain/sync/errors';
 import type {
   Change,
   ChangeResult,
@@ -23,6 +23,10 @@ export class CloudProblem extends Problem {
   ) {
     super(message);
   }
+}
+
+export function apiProblem(code: ApiErrorCode): CloudProblem {
+  return new CloudProblem(code, API_ERRORS[code][1]);
 }
 
 export function unreachable(retryAfterMs = 0): CloudProblem {

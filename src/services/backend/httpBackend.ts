@@ -3,11 +3,12 @@ import * as z from 'zod';
 import { hasSignature, JPEG_SIGNATURE, SEALED_SIGNATURE } from '@/domain/photos';
 import * as api from '@/domain/sync/protocol';
 import type { Backend, BackendSession } from './backend';
-import { request } from './httpRequest';
+import { ANSWER_TIMEOUT_MS, request } from './httpRequest';
 
-// Enough for a full batch of records, or the largest photo, on a weak mobile signal.
-const RECORDS_TIMEOUT_MS = 45_000;
+// Enough for a full page of records, or the largest photo, on a weak mobile signal.
+const PULL_TIMEOUT_MS = 45_000;
 const PHOTO_TIMEOUT_MS = 180_000;
+const WEAK_SIGNAL_BYTES_PER_MS = 4;
 
 const done = z.object({}).transform(() => undefined);
 
@@ -25,17 +26,17 @@ function createSession(http: AxiosInstance, token: string): BackendSession {
     send({ method: 'post', url, data }, reply);
 
   return {
-    push: (changes) =>
-      send(
-        { method: 'post', url: '/sync/push', data: { changes }, timeout: RECORDS_TIMEOUT_MS },
-        api.pushReply.refine(({ results }) => results.length === changes.length),
-      ).then(({ results }) => results),
+    async push(changes) {
+      const timeout = ANSWER_TIMEOUT_MS + JSON.stringify(changes).length / WEAK_SIGNAL_BYTES_PER_MS;
+      const config = { method: 'post', url: '/sync/push', data: { changes } };
+      return (await send({ ...config, timeout: Math.ceil(timeout) }, api.pushReply)).results;
+    },
     pull: (since, wait, signal) =>
       send(
         {
           url: '/sync/pull',
           params: { since, wait },
-          timeout: RECORDS_TIMEOUT_MS,
+          timeout: PULL_TIMEOUT_MS,
           ...(signal && { signal }),
         },
         api.pullReply,

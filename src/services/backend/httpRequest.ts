@@ -5,9 +5,9 @@ import { strFromU8 } from 'fflate';
 import type * as z from 'zod';
 import { API_ERRORS, type ApiErrorCode } from '@/domain/sync/errors';
 import { errorReply } from '@/domain/sync/protocol';
-import { CloudProblem, unreachable } from './backend';
+import { apiProblem, CloudProblem, unreachable } from './backend';
 
-const USUAL_TIMEOUT_MS = 20_000;
+export const ANSWER_TIMEOUT_MS = 15_000;
 
 function errorIn(body: unknown): z.output<typeof errorReply>['error'] | undefined {
   try {
@@ -23,8 +23,7 @@ function problemIn({ data, headers, status }: AxiosResponse): CloudProblem {
   const retryAfterMs = Number(headers['retry-after']) * 1000 || 0;
   const error = errorIn(data);
   if (error) return new CloudProblem(error.code as ApiErrorCode, error.message, retryAfterMs);
-  const [tooLarge, message] = API_ERRORS.too_large;
-  return status === tooLarge ? new CloudProblem('too_large', message) : unreachable(retryAfterMs);
+  return status === API_ERRORS.too_large[0] ? apiProblem('too_large') : unreachable(retryAfterMs);
 }
 
 export async function request<Reply>(
@@ -34,7 +33,7 @@ export async function request<Reply>(
 ): Promise<Reply> {
   if (!http.defaults.baseURL) throw unreachable();
   const response = await http
-    .request({ timeout: USUAL_TIMEOUT_MS, validateStatus: null, ...config })
+    .request({ timeout: ANSWER_TIMEOUT_MS, validateStatus: null, ...config })
     .catch(() => Promise.reject(unreachable()));
   if (response.status < 200 || response.status >= 300) throw problemIn(response);
   const checked = reply.safeParse(response.status === 204 ? {} : response.data);

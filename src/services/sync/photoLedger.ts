@@ -1,0 +1,111 @@
+// Which photos have to move. Nothing about transfers is stored: they follow from what the records
+// use, which files are here and what the server's `photo` records say, so they resume after a kill.
+import { PHOTO_SIZES, type PhotoSize } from '@/domain/photos';
+import type { DataOf } from '@/domain/records/kinds';
+import { photoIdsOf, type LocalRecord } from '@/domain/records/record';
+import type { UploadQuery } from '@/domain/sync/protocol';
+import { takesChanges, type SyncHost } from './host';
+import { keyOf } from './outbox';
+import { isHeldBack, photoHiddenBy } from './vaultRules';
+
+/** How the last try at one file went. It counts until the server says something new of the photo. */
+export type Attempt = 'uploaded' | 'failed' | { refusal: string };
+
+/** One photo in one journal. */
+interface Use {
+  journalId: string;
+  id: string;
+  users: Map<string, LocalRecord>;
+  attempts: Partial<Record<PhotoSize, Attempt>>;
+}
+
+export interface Transfer extends UploadQuery {
+  direction: 'up' | 'down';
+  /** False for an upload whose record the server hasn't taken yet. */
+  isReady: boolean;
+  attempts: Use['attempts'];
+}
+
+export class PhotoLedger {
+  /** Whether `transfers` may give something other than it last did. */
+  hasNews = false;
+  /** Whether some file may have lost its last record. */
+  hasLeftovers = true;
+  /** Plain photos that went to the vault, by the record that took them there. */
+  private readonly hiddenByRecord = new Map<string, string>();
+  private readonly uses = new Map<string, Use>();
+  private readonly usesByRecord = new Map<string, Use[]>();
+  private readonly unsettled = new Set<Use>();
+
+  constructor(private readonly host: SyncHost) {}
+
+  note(record: LocalRecord): void {
+    if (record.kind === 'photo') return this.notePhoto(record);
+    const key = keyOf(record);
+    const hiddenId = photoHiddenBy(record);
+    if (hiddenId) this.hiddenByRecord.set(key, hiddenId);
+    else this.hiddenByRecord.delete(key);
+
+    const before = this.usesByRecord.get(key) ?? [];
+    const now = photoIdsOf(record).map((id) => this.useOf(record.journalId, id));
+    if (before.length + now.length === 0) return;
+    this.usesByRecord.set(key, now);
+    before.forEach(({ users }) => users.delete(key));
+    now.forEach(({ users }) => users.set(key, record));
+    now.forEach((use) => this.unsettled.add(use));
+    this.hasLeftovers ||= before.some(({ users }) => users.size === 0);
+    this.hasNews = true;
+  }
+
+  hidden(): Set<string> {
+    return new Set(this.hiddenByRecord.values());
+  }
+
+  /** Looks at every photo afresh. */
+  forgetAttempts(): void {
+    for (const use of this.uses.values()) {
+      use.attempts = {};
+      this.unsettled.add(use);
+    }
+    this.hasNews = true;
+  }
+
+  transfers(here: Record<PhotoSize, Set<string>>): Transfer[] {
+    const hidden = this.hidden();
+    return [...this.unsettled].flatMap((use) => {
+      const { journalId, id, attempts } = use;
+      const held = this.host.records.collection(journalId, 'photo').get(id)?.data as
+        DataOf<'photo'> | null | undefined;
+      const isComplete = PHOTO_SIZES.every((size) => held?.[size] && here[size].has(id));
+      if (isComplete || use.users.size === 0) this.unsettled.delete(use);
+      const users = [...use.users.values()].filter((user) => !isHeldBack(user, this.host.records));
+      if (isComplete || users.length === 0 || hidden.has(id)) return [];
+
+      const isReady = users.some(({ pending, refusal }) => !pending && !refusal);
+      return PHOTO_SIZES.flatMap((size): Transfer[] => {
+        const file = { journalId, id, size, attempts };
+        if (!here[size].has(id)) {
+          return held?.[size] ? [{ ...file, direction: 'down', isReady: true }] : [];
+        }
+        const isThere = held?.[size] || attempts[size] === 'uploaded';
+        if (isThere || !takesChanges(this.host, journalId)) return [];
+        return [{ ...file, direction: 'up', isReady }];
+      });
+    });
+  }
+
+  private notePhoto({ journalId, id, data }: LocalRecord): void {
+    const use = this.useOf(journalId, id);
+    // News of the thumbnail can cross with the upload of the full size, which still counts.
+    if (data === null || use.attempts.thumb !== 'uploaded') use.attempts = {};
+    this.unsettled.add(use);
+    this.hasNews = true;
+  }
+
+  private useOf(journalId: string, id: string): Use {
+    const key = keyOf({ journalId, kind: 'photo', id });
+    const use = this.uses.get(key) ?? { journalId, id, users: new Map(), attempts: {} };
+    this.uses.set(key, use);
+    return use;
+  }
+}

@@ -1,0 +1,56 @@
+// The one way that records get from one journal, or from an export, into another. A copy's id follows
+// from its original's, so doing it twice, or on two devices, or again after a kill, adds nothing.
+import { v5 as derivedUuid } from 'uuid';
+import type { Seat } from '@/domain/journals';
+import { belongsIn, isKind, rulesOf } from '@/domain/records/kinds';
+import type { Revision } from '@/domain/records/record';
+import type { Core } from './core';
+
+const COPIES_NAMESPACE = '7c0f5a3e-92d4-4b61-8f0a-5e3b1d6c9a27';
+
+export type Original = Pick<Revision, 'journalId' | 'kind' | 'id' | 'deletedAt' | 'data'>;
+
+export interface Destination {
+  /** The personal journal or the open one. Records that came from it keep their ids. */
+  journalId: string;
+  /** The seat here for each seat there. Without it, seats stay as they are. */
+  seats?: Record<Seat, Seat>;
+  /** Whether a record that is here but deleted comes back, as it does in a restore. */
+  revivesDeleted?: boolean;
+}
+
+/** Content only: names and start date, game rounds, the vault and deleted records stay behind. */
+export function canBeBroughtIn({ kind, deletedAt }: Original, journalId: string): boolean {
+  if (!isKind(kind) || deletedAt !== null) return false;
+  return rulesOf(kind).role === 'content' && belongsIn(kind, journalId);
+}
+
+/** The record as it will stand in the destination. Its photos keep their ids, and so their files. */
+export function copyOf(original: Original, { journalId, seats }: Destination): Original {
+  const { kind, id } = original;
+  const data: { authorId?: Seat; originId?: string } = { ...original.data };
+  if (seats && data.authorId) data.authorId = seats[data.authorId];
+  if (original.journalId === journalId) return { journalId, kind, id, deletedAt: null, data };
+  // A copy of a copy is known by the first original, so that the two never both arrive.
+  data.originId ??= id;
+  const copyId = derivedUuid(`${journalId}/${data.originId}`, COPIES_NAMESPACE);
+  return { journalId, kind, id: copyId, deletedAt: null, data };
+}
+
+/** Leaves alone every record that is already there, and gives the number that it added. */
+export async function bringIn(
+  { edits }: Pick<Core, 'edits'>,
+  originals: readonly Original[],
+  destination: Destination,
+): Promise<number> {
+  const copies = originals
+    .filter((original) => canBeBroughtIn(original, destination.journalId))
+    .map((original) => copyOf(original, destination));
+  let added = 0;
+  await edits.revise(copies, (current, copy) => {
+    if (current && !(current.deletedAt && destination.revivesDeleted)) return undefined;
+    added++;
+    return copy;
+  });
+  return added;
+}

@@ -32,8 +32,9 @@ async function serve(): Promise<void> {
   await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
   stopping.abort();
-  await Promise.all([drain(api), resources.wakeups.stop(), housekeeping]);
-  await resources.db.close();
+  resources.wakeups.endWaiting();
+  await Promise.all([drain(api), housekeeping]);
+  await Promise.all([resources.wakeups.stop(), resources.db.close()]);
   api.log.info('Stopped');
 }
 

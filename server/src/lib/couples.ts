@@ -3,6 +3,7 @@ import type { Entitlement } from '@/domain/entitlement';
 import {
   INVITE_ALPHABET,
   INVITE_CODE_LENGTH,
+  LIMITS,
   type Couple,
   type Invite,
 } from '@/domain/sync/protocol';
@@ -17,6 +18,7 @@ import {
   lockAccount,
   lockHoldings,
   membersOf,
+  TOO_MANY_JOURNALS,
   type Holding,
 } from './journals';
 import { Refusal } from './refusal';
@@ -108,8 +110,12 @@ export async function accept(resources: Resources, userId: string, code: string)
   const inviteHash = fingerprint(code);
   const couple = await resources.db.transaction(async (tx) => {
     await lockAccount(tx, userId);
-    const own = (await lockHoldings(tx, userId, inviteHash)).find(isOpenCouple);
+    const holdings = await lockHoldings(tx, userId, inviteHash);
+    const own = holdings.find(isOpenCouple);
     if (own?.linkState === 'linked') throw new Refusal('already_linked');
+    if (holdings.length >= LIMITS.journalsPerAccount) {
+      throw new Refusal('storage_full', { message: TOO_MANY_JOURNALS });
+    }
     const [joined] = await tx.query<{ coupleId: string }>(
       `update journals
        set partner_id = $1, partner_seat_taken = true, invite_hash = null, invite_expires_at = null

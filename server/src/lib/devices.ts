@@ -1,6 +1,6 @@
 import { toInstant } from '@/domain/days';
 import type { Device } from '@/domain/sync/protocol';
-import type { Sql } from './database';
+import { asked, type Sql } from './database';
 import { Refusal } from './refusal';
 import type { Resources } from './resources';
 import { fingerprint } from './secrets';
@@ -15,10 +15,10 @@ export interface Caller {
 /** Asks the database every time, so that a sign-out holds at once on every instance. */
 export async function identify(sql: Sql, token: string): Promise<Caller> {
   const tokenHash = fingerprint(token);
-  const [device] = await sql.query<{ id: string; userId: string; wasAway: boolean }>(
-    `select id, user_id as "userId", last_seen_at < now() - interval '5 minutes' as "wasAway"
-     from devices where token_hash = $1`,
-    [tokenHash],
+  const [device] = await sql.ask<{ id: string; userId: string; wasAway: boolean }>(
+    `select n, id, user_id as "userId", last_seen_at < now() - interval '5 minutes' as "wasAway"
+     from ${asked('hash text')}, devices where token_hash = decode(hash, 'hex')`,
+    { hash: tokenHash.toString('hex') },
   );
   if (!device) {
     const [deleted] = await sql.query('select from deleted_account_tokens where token_hash = $1', [

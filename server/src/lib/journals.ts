@@ -3,9 +3,9 @@
 import { toInstant } from '@/domain/days';
 import { NO_ENTITLEMENT, type Entitlement } from '@/domain/entitlement';
 import { PERSONAL } from '@/domain/journals';
-import type { Couple } from '@/domain/sync/protocol';
+import { LIMITS, type Couple } from '@/domain/sync/protocol';
 import type { Membership } from '@/domain/sync/secrecy';
-import type { Sql, Transaction } from './database';
+import { asked, type Sql, type Transaction } from './database';
 import { Refusal } from './refusal';
 import type { Resources } from './resources';
 
@@ -28,26 +28,29 @@ export interface Holding extends Journal, Membership {
   photoBytes: number;
 }
 
+export const TOO_MANY_JOURNALS = `An account holds at most ${LIMITS.journalsPerAccount} journals. Remove a past one.`;
+
 const JOURNAL = `key, version, xmin as "rowTag", owner_id as "ownerId", partner_id as "partnerId"`;
 
 export const JOURNAL_ID = `coalesce(couple_id::text, '${PERSONAL}')`;
 
-// In these two, $1 is the user.
-export const HELD = '(owner_id = $1 or partner_id = $1)';
+// These two need the user in a column named `holder`.
+export const HELD = '(owner_id = holder or partner_id = holder)';
 export const JOURNAL_AND_MEMBERSHIP = `${JOURNAL},
   partner_seat_taken as "partnerSeatTaken",
-  case when owner_id = $1 then 'owner' else 'partner' end as seat,
+  case when owner_id = holder then 'owner' else 'partner' end as seat,
   case when unlinked_at is not null then 'unlinked'
        when partner_seat_taken then 'linked'
        when invite_expires_at > now() then 'invited'
        else 'none' end as "linkState"`;
 
 export function holdingsOf(sql: Sql, userId: string): Promise<Holding[]> {
-  return sql.query(
-    `select ${JOURNAL_AND_MEMBERSHIP}, ${JOURNAL_ID} as id,
+  return sql.ask(
+    `select n, ${JOURNAL_AND_MEMBERSHIP}, ${JOURNAL_ID} as id,
        entitlement, unlinked_at as "unlinkedAt", photo_bytes as "photoBytes"
-     from journals where ${HELD} order by unlinked_at, couple_id nulls first`,
-    [userId],
+     from ${asked('holder uuid')}, journals where ${HELD}
+     order by unlinked_at, couple_id nulls first`,
+    { holder: userId },
   );
 }
 
@@ -75,7 +78,8 @@ export async function lockHoldings(
   inviteHash?: Buffer,
 ): Promise<Holding[]> {
   await tx.query(
-    `select from journals where ${HELD} or invite_hash = $2 order by key for no key update`,
+    `select from (select $1::uuid as holder) caller, journals where ${HELD} or invite_hash = $2
+     order by key for no key update of journals`,
     [userId, inviteHash],
   );
   return holdingsOf(tx, userId);

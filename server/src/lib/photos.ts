@@ -105,7 +105,8 @@ export async function openPhoto(
   photo: MediaRef,
 ): Promise<FileFacts & { content: Readable }> {
   const copies = await db.query<FileFacts & { key: string }>(
-    `select key, bytes, content_type as "contentType" from journals, lateral (
+    `select key, bytes, content_type as "contentType"
+     from (select $1::uuid as holder) caller, journals, lateral (
        select * from photo_files where journal_key = key and photo_id = $2 and size = $3 limit 1
      ) file where ${HELD} order by stored_at`,
     [userId, photo.id, photo.size],

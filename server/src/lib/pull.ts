@@ -61,7 +61,7 @@ export async function pull(
   response.once('close', bell.ring);
   try {
     for (;;) {
-      const mayWait = performance.now() < deadline && !wakeups.isStopping;
+      const mayWait = performance.now() < deadline && wakeups.allowsWaiting;
       const reply = await look(db, caller.userId, since, mayWait);
       if (reply) return reply;
       await bell.rungOrAfter(Math.max(0, deadline - performance.now()) + TIMER_SLACK_MS);

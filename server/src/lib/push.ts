@@ -1,12 +1,20 @@
 // A push is read, merged by the domain's rules and stored. The usual one takes two statements and no
 // transaction. One that meets another writer, starts a journal or frees a photo runs under locks.
+import { PERSONAL } from '@/domain/journals';
 import { photoIdsOf } from '@/domain/records/record';
 import { checkChange, refused } from '@/domain/sync/checkChange';
 import { mergeChanges, rowsNeededFor, type JournalRow } from '@/domain/sync/merge';
 import { LIMITS, type Change, type ChangeResult } from '@/domain/sync/protocol';
 import type { Sql } from './database';
 import type { Caller } from './devices';
-import { isOpenCouple, lockAccount, lockHoldings, membersOf, type Holding } from './journals';
+import {
+  isOpenCouple,
+  lockAccount,
+  lockHoldings,
+  membersOf,
+  TOO_MANY_JOURNALS,
+  type Holding,
+} from './journals';
 import { discardUnusedPhotos } from './photoRemoval';
 import { parsed, readExcerpt, storeRows, versionBase, type Excerpt, type Stored } from './records';
 import { MEGABYTE } from './refusal';
@@ -70,9 +78,7 @@ async function startJournal(
   if (holdings.some(isOpenCouple)) {
     return 'Your account already has an open couple journal. Unlink it to start another.';
   }
-  if (holdings.length >= LIMITS.journalsPerAccount) {
-    return `An account holds at most ${LIMITS.journalsPerAccount} journals. Remove a past one.`;
-  }
+  if (holdings.length >= LIMITS.journalsPerAccount) return TOO_MANY_JOURNALS;
   await tx.query(
     'insert into journals (couple_id, owner_id) values ($1, $2) on conflict do nothing',
     [coupleId, userId],
@@ -100,7 +106,8 @@ async function pushUnderLock(
     if (!journal) return refuseAll(NOT_HELD);
 
     const planned = plan(resources, caller, journal, changes);
-    await storeRows(tx, journal, planned.writes, planned.overwritten);
+    const isStored = await storeRows(tx, journal, planned.writes, planned.overwritten);
+    if (!isStored) throw new Error('A journal changed under its lock');
     await discardUnusedPhotos(resources, tx, journal.key, planned.freedPhotoIds);
     tx.afterCommit(() => resources.wakeups.wake(membersOf(journal)));
     return planned.results;
@@ -145,7 +152,10 @@ export async function push(
   const results = new Map<string, ChangeResult[]>();
   for (const journalId of new Set(changes.map((change) => change.journalId))) {
     const ownChanges = changes.filter((change) => change.journalId === journalId);
-    results.set(journalId, await pushToJournal(resources, caller, journalId, ownChanges));
+    // Taking turns is cheaper than meeting in the database, and keeps its connections free.
+    const line = journalId === PERSONAL ? `${PERSONAL} ${caller.userId}` : journalId;
+    const send = () => pushToJournal(resources, caller, journalId, ownChanges);
+    results.set(journalId, await resources.takeTurn(line, send));
   }
   return fillIn(checked, ({ journalId }) => results.get(journalId)?.shift());
 }

@@ -3,7 +3,7 @@
 import { photoIdsOf, type SyncedRecord } from '@/domain/records/record';
 import type { JournalRow } from '@/domain/sync/merge';
 import type { Membership } from '@/domain/sync/secrecy';
-import type { Sql } from './database';
+import { asked, type Sql } from './database';
 import { HELD, JOURNAL_AND_MEMBERSHIP, JOURNAL_ID, type Journal } from './journals';
 
 /** A record whose data is still JSON text. */
@@ -33,17 +33,18 @@ export async function readExcerpt(
   journalId: string,
   wanted: readonly Pick<JournalRow, 'kind' | 'id'>[],
 ): Promise<Excerpt | undefined> {
-  const [excerpt] = await sql.query<Excerpt>(
-    `select ${JOURNAL_AND_MEMBERSHIP}, text_size as "textSize", (
+  const [excerpt] = await sql.ask<Excerpt>(
+    `select n, ${JOURNAL_AND_MEMBERSHIP}, text_size as "textSize", (
        select coalesce(json_agg(found), '[]')
-       from json_to_recordset($3) as wanted (kind text, id text), lateral (
-         select ${RECORD}, $2::text as "journalId", device_id as "deviceId",
+       from json_to_recordset(wanted) as ref (kind text, id text), lateral (
+         select ${RECORD}, "journalId", device_id as "deviceId",
            earlier_change_ids as "earlierChangeIds"
-         from records where journal_key = key and kind = wanted.kind and id = wanted.id limit 1
+         from records where journal_key = key and kind = ref.kind and id = ref.id limit 1
        ) found
      ) as rows
-     from journals where ${HELD} and ${JOURNAL_ID} = $2`,
-    [userId, journalId, JSON.stringify(wanted)],
+     from ${asked('holder uuid, "journalId" text, wanted json')}, journals
+     where ${HELD} and ${JOURNAL_ID} = "journalId"`,
+    { holder: userId, journalId, wanted },
   );
   return excerpt;
 }
@@ -57,7 +58,7 @@ export function versionBase({ version }: Journal): number {
 }
 
 /**
- * Stores rows in one statement, unless the journal changed since it was read.
+ * Stores rows in one statement, unless the journal is busy or changed since it was read.
  * `before` holds the rows that they replace.
  */
 export async function storeRows(
@@ -80,24 +81,27 @@ export async function storeRows(
   }));
   const sizeOf = (list: typeof before): number =>
     list.reduce((sum, { data }) => sum + ROW_OVERHEAD + (data?.length ?? 0), 0);
-  const version = rows.reduce((highest, row) => Math.max(highest, row.version), journal.version);
-  const advanced = await sql.query(
-    `with advanced as (
-       update journals set version = $3, text_size = text_size + $4
-       where key = $1 and xmin = $2 returning key
+  const head = rows.reduce((highest, row) => Math.max(highest, row.version), journal.version);
+  const advanced = await sql.ask(
+    `with unchanged as (
+       select asked.* from ${asked('target uuid, tag xid, head bigint, growth int, rows json')}, journals
+       where key = target and journals.xmin = tag for no key update of journals skip locked
+     ), advanced as (
+       update journals set version = head, text_size = text_size + growth
+       from unchanged where key = target returning n, key, rows
      ), written as (
        insert into records
        select key, kind, id, version, change_id, updated_at, deleted_at, data,
          photo_ids, device_id, earlier_change_ids
-       from advanced, json_populate_recordset(null::records, $5)
+       from advanced, json_populate_recordset(null::records, rows)
        on conflict (journal_key, kind, id) do update set
          version = excluded.version, change_id = excluded.change_id,
          updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
          data = excluded.data, photo_ids = excluded.photo_ids,
          device_id = excluded.device_id, earlier_change_ids = excluded.earlier_change_ids
      )
-     select from advanced`,
-    [journal.key, journal.rowTag, version, sizeOf(rows) - sizeOf(before), JSON.stringify(rows)],
+     select n from advanced`,
+    { target: journal.key, tag: journal.rowTag, head, growth: sizeOf(rows) - sizeOf(before), rows },
   );
   return advanced.length > 0;
 }

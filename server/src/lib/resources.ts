@@ -3,6 +3,7 @@ import type { Settings } from '../settings';
 import { openDatabase, type Database } from './database';
 import { codeSender, type SendCode } from './mail';
 import { MediaFolder } from './mediaFolder';
+import { turnTaker, type TakeTurn } from './turns';
 import { Wakeups } from './wakeups';
 
 /** What one instance works with. */
@@ -13,6 +14,7 @@ export interface Resources {
   media: MediaFolder;
   wakeups: Wakeups;
   sendCode: SendCode;
+  takeTurn: TakeTurn;
 }
 
 /** Nothing connects until it is used. */
@@ -24,5 +26,6 @@ export function gatherResources(settings: Settings, log: FastifyBaseLogger): Res
     media: new MediaFolder(settings.MEDIA_DIR),
     wakeups: new Wakeups(settings, log),
     sendCode: codeSender(settings, log),
+    takeTurn: turnTaker(),
   };
 }

@@ -5,7 +5,7 @@
 // dump or cloning the database makes another copy. A snapshot, a base backup, a promoted replica and
 // a crash all come up with the list empty, since it is unlogged. Files copied from a stopped server
 // lack the runs that followed. So only a clean restart carries cursors over.
-import { only, type Sql } from './database';
+import { asked, only, type Sql } from './database';
 
 const COPY = `(select oid from pg_database where datname = current_database()),
   pg_relation_filenode('records')`;
@@ -16,7 +16,12 @@ export async function checkRun(
   sql: Sql,
   earlierRun: string | undefined,
 ): Promise<{ run: string; wasRestored: boolean }> {
-  const { run } = only(await sql.query<{ run: string }>(`select ${RUN} as run`));
+  const { run } = only(
+    await sql.ask<{ run: string }>(
+      `select n, (select ${RUN}) as run from ${asked('nothing text')}`,
+      {},
+    ),
+  );
   if (run === earlierRun) return { run, wasRestored: false };
   const [isListed] = await sql.query(
     `with listed as (insert into database_runs values (${RUN}, ${HOME}) on conflict do nothing)

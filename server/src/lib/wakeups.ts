@@ -34,7 +34,8 @@ export class Bell {
 }
 
 export class Wakeups {
-  isStopping = false;
+  allowsWaiting = true;
+  private isStopping = false;
   private readonly waiting = new EventEmitter().setMaxListeners(0);
   private readonly unannounced = new Set<string>();
   private readonly news = new Bell();
@@ -64,9 +65,14 @@ export class Wakeups {
     this.relaying = this.stayConnected();
   }
 
+  /** Has every pull here answer now, and later ones at once. */
+  endWaiting(): void {
+    this.allowsWaiting = false;
+    this.wakeAllHere();
+  }
+
   async stop(): Promise<void> {
     this.isStopping = true;
-    this.wakeAllHere();
     this.news.ring();
     await this.relaying;
   }

@@ -38,6 +38,7 @@ export interface ThrowawayStack {
 export async function startApi(
   settings: Record<string, string>,
   nodeArguments = ['--import', 'tsx', 'server/src/main.ts'],
+  cwd = ROOT,
 ): Promise<RunningApi> {
   const PORT = settings.PORT ?? String(await getPort());
   const url = `http://127.0.0.1:${PORT}`;
@@ -47,7 +48,7 @@ export async function startApi(
     PUBLIC_URL: url,
   };
   const child = spawn(process.execPath, nodeArguments, {
-    cwd: ROOT,
+    cwd,
     env: { ...process.env, ...defaults, ...LOCAL_LIMITS, PORT, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   });
@@ -56,7 +57,7 @@ export async function startApi(
   const closed = once(child, 'close');
 
   const isHealthy = () =>
-    fetch(`${url}/health`).then(
+    fetch(`${url}/health`, { signal: AbortSignal.timeout(5000) }).then(
       ({ ok }) => ok,
       () => false,
     );

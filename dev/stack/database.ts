@@ -15,7 +15,8 @@ function urlOf(database: string): string {
   return url.href;
 }
 
-async function administer(statement: string, values: string[] = []): Promise<number> {
+/** Runs a statement from outside the app's databases, and gives its count of rows. */
+export async function administer(statement: string, values: string[] = []): Promise<number> {
   const client = new Client({
     connectionString: urlOf('postgres'),
     connectionTimeoutMillis: 10_000,

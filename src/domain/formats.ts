@@ -20,6 +20,8 @@ export interface Formats {
   dayOfYear(day: Day): string;
   /** Saturday, 14 February */
   weekday(day: Day): string;
+  /** Sat 14 Feb */
+  shortWeekday(day: Day): string;
   /** February 2026 */
   month(day: Day): string;
   /** Feb */
@@ -44,6 +46,7 @@ export function formatsFor({ locale, uses24HourClock }: Region): Formats {
     shortDay,
     dayOfYear: pattern('d MMM', 'MMM d'),
     weekday: pattern('EEEE, d MMMM', 'EEEE, MMMM d'),
+    shortWeekday: pattern('EEE d MMM', 'EEE, MMM d'),
     month: pattern('MMMM yyyy'),
     shortMonth: pattern('MMM'),
     time,

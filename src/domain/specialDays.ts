@@ -3,11 +3,12 @@ import type { Entry } from './records/record';
 import { compareText, counted } from './text';
 
 const MILESTONE_STEP_DAYS = 100;
+export const OCCASIONS_IN_VIEW = 3;
 
 /** The next time that a stored special day or an automatic milestone comes round. */
 export interface Occasion {
   source: 'specialDay' | 'anniversary' | 'dayCount';
-  /** The special day's record id; for a milestone, its source. */
+  /** For a special day, its record's. */
   id: string;
   title: string;
   date: Day;
@@ -20,7 +21,7 @@ function yearsToNextReturn(first: Day, today: Day): number {
   return plusYears(first, years) < today ? years + 1 : years;
 }
 
-/** Each special day still to come, the next anniversary and the next 100th day, soonest first. */
+/** Each special day still to come, the next anniversary and the next 100th days, soonest first. */
 export function comingOccasions(
   startDate: Day,
   specialDays: readonly Pick<Entry<'specialDay'>, 'id' | 'data'>[],
@@ -42,12 +43,15 @@ export function comingOccasions(
       title: `${counted(years, 'year')} together`,
       date: plusYears(startDate, years),
     },
-    {
-      source: 'dayCount',
-      id: 'dayCount',
-      title: `${days}th day together`,
-      date: plusDays(startDate, days - 1),
-    },
+    ...Array.from({ length: OCCASIONS_IN_VIEW }, (_, step) => {
+      const count = days + step * MILESTONE_STEP_DAYS;
+      return {
+        source: 'dayCount' as const,
+        id: `day-${count}`,
+        title: `${count.toLocaleString('en')}th day together`,
+        date: plusDays(startDate, count - 1),
+      };
+    }),
   ];
   return occasions
     .filter(({ date }) => date >= today)

@@ -4,6 +4,7 @@ import { dequal } from 'dequal/lite';
 import { toInstant } from '@/domain/days';
 import { openJournalOf, PERSONAL } from '@/domain/journals';
 import { Problem } from '@/domain/problem';
+import { overwritesUnseen } from '@/domain/records/changes';
 import { rulesOf, type DataOf, type Kind } from '@/domain/records/kinds';
 import type { LocalRecord, RecordRef, Revision } from '@/domain/records/record';
 import { stampAfter } from '@/domain/sync/stamps';
@@ -19,8 +20,9 @@ export interface Edits {
   correctedNow(): number;
   canEdit(journalId: string): boolean;
   /**
-   * Checks and saves `changes` on top of the record as it is now, or on top of `base` if there is
-   * none. Saving onto a deleted record brings it back.
+   * Checks and saves `changes` on top of the record as it is now, bringing it back if it was deleted.
+   * `base` is the record as the user saw it. If someone has since changed one of the same fields,
+   * their version is kept as a replaced one.
    */
   save<K extends Kind>(
     ref: RecordRef & { kind: K },
@@ -71,19 +73,28 @@ export function createEdits(
       };
     });
 
+  const save: Edits['save'] = async (ref, changes, base) => {
+    const collection = records.collection(ref.journalId, ref.kind);
+    await collection.load();
+    const replaced = { journalId: ref.journalId, kind: 'replaced', id: crypto.uuid() };
+    return revise(base ? [replaced, ref] : [ref], (_, item) => {
+      const current = collection.get(ref.id)?.data;
+      if (item === replaced) {
+        if (!current || !base || !overwritesUnseen(current, base, changes)) return undefined;
+        const data = { kind: ref.kind, recordId: ref.id, data: current };
+        return { data, deletedAt: toInstant(correctedNow()) };
+      }
+      const checked = rulesOf(ref.kind).schema.safeParse({ ...(current ?? base), ...changes });
+      if (!checked.success) throw new Problem(checked.error.issues[0]?.message);
+      return { data: checked.data, deletedAt: null };
+    });
+  };
+
   return {
     correctedNow,
     canEdit,
     revise,
-    save: (ref, changes, base) =>
-      revise([ref], (current) => {
-        const checked = rulesOf(ref.kind).schema.safeParse({
-          ...(current?.data ?? base),
-          ...changes,
-        });
-        if (!checked.success) throw new Problem(checked.error.issues[0]?.message);
-        return { data: checked.data, deletedAt: null };
-      }),
+    save,
     remove: (refs) =>
       revise(refs, (current) =>
         current?.deletedAt === null

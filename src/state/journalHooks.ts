@@ -39,3 +39,13 @@ export function useModeJournal(): { id: string; readOnly: boolean } {
   const isSingle = useSetting('mode') === 'single';
   return isSingle ? { id: PERSONAL, readOnly: false } : (shown ?? { id: '', readOnly: true });
 }
+
+export function useCanEdit(journalId: string): boolean {
+  const { settings, edits } = useApp();
+  return useStore(settings, () => edits.canEdit(journalId));
+}
+
+export function useHasOpenJournal(): boolean {
+  const id = openJournalOf(useSetting('journals'))?.id ?? '';
+  return useEntry(id, 'couple', id).entry !== undefined;
+}

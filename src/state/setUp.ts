@@ -3,10 +3,13 @@ import { openJournalOf, PERSONAL, type Mode } from '@/domain/journals';
 import { PROFILE_ID, type DataOf } from '@/domain/records/kinds';
 import type { Core } from './core';
 
-/** The first set-up on a device leads to the paywall; later ones don't. */
-function enterMode({ settings, visiting }: Core, mode: Mode): Promise<void> {
+/** The first set-up on a device leads to the paywall, unless the store knows of a purchase. */
+export function enterMode({ settings, visiting }: Core, mode: Mode): Promise<void> {
   visiting.setState({ journalId: null });
-  return settings.update((current) => ({ mode, offerPending: current.mode === null }));
+  return settings.update((current) => ({
+    mode,
+    offerPending: current.mode === null && !current.entitlement.active,
+  }));
 }
 
 /** Opens a couple journal with this user as its owner, and gives its id. */

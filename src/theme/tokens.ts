@@ -40,6 +40,12 @@ export const PASTELS = ['cream', 'blush', 'lilac', 'sky', 'sage'] as const;
 export type Pastel = (typeof PASTELS)[number];
 export type Tone = Pastel | 'neutral' | 'danger';
 
+/** The same colour every time for the same id. */
+export function pastelFor(id: string): Pastel {
+  const sum = Array.from(id.slice(-4)).reduce((total, letter) => total + letter.charCodeAt(0), 0);
+  return PASTELS[sum % PASTELS.length] ?? 'lilac';
+}
+
 export const seatTone = { owner: 'lilac', partner: 'cream' } as const;
 
 /** Over a photo, in either theme. */
@@ -68,7 +74,13 @@ export interface Theme {
 export const lightTheme: Theme = {
   scheme: 'light',
   backdrop: '#F3F0F4',
-  patches: { cream: '#FBE5C3', blush: '#F7CBD8', lilac: '#DACEF7', sky: '#C4DDF5', sage: '#CBE6D2' },
+  patches: {
+    cream: '#FBE5C3',
+    blush: '#F7CBD8',
+    lilac: '#DACEF7',
+    sky: '#C4DDF5',
+    sage: '#CBE6D2',
+  },
   text: '#211E29',
   softText: 'rgba(33,30,41,0.72)',
   hairline: 'rgba(33,30,41,0.10)',
@@ -98,7 +110,13 @@ export const lightTheme: Theme = {
 export const darkTheme: Theme = {
   scheme: 'dark',
   backdrop: '#14101B',
-  patches: { cream: '#3A2A20', blush: '#441F35', lilac: '#2B2253', sky: '#152D49', sage: '#16312A' },
+  patches: {
+    cream: '#3A2A20',
+    blush: '#441F35',
+    lilac: '#2B2253',
+    sky: '#152D49',
+    sage: '#16312A',
+  },
   text: '#F6F2FB',
   softText: 'rgba(246,242,251,0.74)',
   hairline: 'rgba(246,242,251,0.12)',

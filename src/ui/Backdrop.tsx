@@ -21,8 +21,8 @@ export const Backdrop = memo(function Backdrop(): ReactNode {
         <Defs>
           {PASTELS.map((name) => (
             <RadialGradient key={name} id={`patch-${name}`}>
-              <Stop offset={0.1} stopColor={patches[name]} stopOpacity={1} />
-              <Stop offset={0.55} stopColor={patches[name]} stopOpacity={0.55} />
+              <Stop offset={0.1} stopColor={patches[name]} stopOpacity={0.88} />
+              <Stop offset={0.55} stopColor={patches[name]} stopOpacity={0.46} />
               <Stop offset={1} stopColor={patches[name]} stopOpacity={0} />
             </RadialGradient>
           ))}

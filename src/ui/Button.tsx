@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { onPhoto, radius, size, space } from '@/theme/tokens';
 import { themedStyles, useTheme } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
@@ -29,7 +29,15 @@ function useLabelColor(variant: ButtonVariant): string {
   return variant === 'secondary' || variant === 'quiet' ? text : colors[variant];
 }
 
-export function Button({ label, icon, onPress, variant = 'primary', disabled, busy, compact }: ButtonProps): ReactNode {
+export function Button({
+  label,
+  icon,
+  onPress,
+  variant = 'primary',
+  disabled,
+  busy,
+  compact,
+}: ButtonProps): ReactNode {
   const styles = useStyles();
   const color = useLabelColor(variant);
   return (
@@ -40,7 +48,11 @@ export function Button({ label, icon, onPress, variant = 'primary', disabled, bu
       onPress={onPress}
       style={[styles.pill, styles[variant], (compact || variant === 'quiet') && styles.compact]}
     >
-      {busy ? <ActivityIndicator aria-hidden color={color} /> : icon && <Icon name={icon} color={color} />}
+      {busy ? (
+        <ActivityIndicator aria-hidden color={color} />
+      ) : (
+        icon && <Icon name={icon} color={color} />
+      )}
       <Text variant={compact ? 'label' : 'strong'} centered style={{ color }}>
         {label}
       </Text>
@@ -48,13 +60,26 @@ export function Button({ label, icon, onPress, variant = 'primary', disabled, bu
   );
 }
 
-type IconButtonProps = Omit<ButtonProps, 'busy' | 'compact'> & { icon: IconName };
+interface IconButtonProps extends Omit<ButtonProps, 'busy' | 'compact'> {
+  icon: IconName;
+  /** Drawn smaller, in the corner of a touch target of the usual size. */
+  small?: boolean;
+}
 
-export function IconButton({ label, icon, onPress, variant = 'secondary', disabled }: IconButtonProps): ReactNode {
+export function IconButton({
+  label,
+  icon,
+  onPress,
+  variant = 'secondary',
+  disabled,
+  small,
+}: IconButtonProps): ReactNode {
   const styles = useStyles();
   return (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={[styles.round, styles[variant]]}>
-      <Icon name={icon} color={useLabelColor(variant)} />
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={styles.target}>
+      <View style={[styles.round, styles[variant], small && styles.small]}>
+        <Icon name={icon} size={small ? 'small' : 'medium'} color={useLabelColor(variant)} />
+      </View>
     </Touchable>
   );
 }
@@ -71,6 +96,13 @@ const useStyles = themedStyles((theme) => ({
     gap: space.sm,
   },
   compact: { minHeight: size.touch, paddingHorizontal: space.lg },
+  target: {
+    width: size.touch,
+    height: size.touch,
+    alignItems: 'flex-end',
+    borderRadius: radius.tile,
+  },
+  small: { width: 28, height: 28 },
   round: {
     width: size.touch,
     height: size.touch,

@@ -17,7 +17,15 @@ interface CardProps {
   label?: string;
 }
 
-export function Card({ children, hero, padding = 'xl', gap = 'md', fill, onPress, label }: CardProps): ReactNode {
+export function Card({
+  children,
+  hero,
+  padding = 'xl',
+  gap = 'md',
+  fill,
+  onPress,
+  label,
+}: CardProps): ReactNode {
   const styles = useStyles();
   const spacing = { padding: space[padding], gap: space[gap] };
   const style = [styles.card, hero && styles.hero, fill && styles.fill, spacing];
@@ -45,5 +53,5 @@ const useStyles = themedStyles((theme) => ({
     boxShadow: theme.shadow.card,
   },
   hero: { borderRadius: radius.panel, boxShadow: `${theme.shadow.small}, ${theme.shadow.card}` },
-  fill: { flex: 1 },
+  fill: { flexGrow: 1, flexShrink: 1 },
 }));

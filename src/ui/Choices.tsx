@@ -43,12 +43,22 @@ interface ChoicesProps<Value> extends FieldLabels {
 }
 
 /** One of a few options, all in view. */
-export function Choices<Value>({ options, value, onChange, ...labels }: ChoicesProps<Value>): ReactNode {
+export function Choices<Value>({
+  options,
+  value,
+  onChange,
+  ...labels
+}: ChoicesProps<Value>): ReactNode {
   return (
     <Field {...labels}>
       <Row role="radiogroup" aria-label={labels.label} wrap gap="sm">
         {options.map(({ value: own, ...pill }) => (
-          <Pill key={String(own)} {...pill} selected={own === value} onPress={() => onChange(own)} />
+          <Pill
+            key={String(own)}
+            {...pill}
+            selected={own === value}
+            onPress={() => onChange(own)}
+          />
         ))}
       </Row>
     </Field>

@@ -20,7 +20,10 @@ const PIECES = Array.from({ length: 30 }, (_, index) => {
 export function Confetti(): ReactNode {
   const { tones } = useTheme();
   const progress = useEntrance(2200, 200);
-  const opacity = progress.interpolate({ inputRange: [0, 0.05, 0.9, 1], outputRange: [0, 0.8, 0.8, 0] });
+  const opacity = progress.interpolate({
+    inputRange: [0, 0.05, 0.9, 1],
+    outputRange: [0, 0.8, 0.8, 0],
+  });
   const between = (outputRange: number[] | string[]) =>
     progress.interpolate({ inputRange: [0, 1], outputRange });
   return (
@@ -32,7 +35,12 @@ export function Confetti(): ReactNode {
           { rotate: between(['0deg', turn]) },
         ];
         const backgroundColor = tones[tone].text;
-        return <Animated.View key={turn} style={[styles.piece, { backgroundColor, opacity, transform }]} />;
+        return (
+          <Animated.View
+            key={turn}
+            style={[styles.piece, { backgroundColor, opacity, transform }]}
+          />
+        );
       })}
     </View>
   );

@@ -9,7 +9,13 @@ interface DateFieldProps extends FieldProps<string> {
   max?: Day;
 }
 
-export function DateField({ mode = 'date', max, value, onChange, ...labels }: DateFieldProps): ReactNode {
+export function DateField({
+  mode = 'date',
+  max,
+  value,
+  onChange,
+  ...labels
+}: DateFieldProps): ReactNode {
   const { services, formats } = useApp();
   const valueText = value ? formats[mode === 'date' ? 'day' : 'time'](value) : `Choose a ${mode}`;
   return (

@@ -18,7 +18,12 @@ export interface FieldProps<Value> extends FieldLabels {
 }
 
 /** A control under its label, with its error or hint beneath. */
-export function Field({ label, hint, error, children }: FieldLabels & { children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldLabels & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
   return (
     <View style={styles.field}>
@@ -69,7 +74,12 @@ export const useFieldStyles = themedStyles((theme) => ({
     borderColor: theme.hairline,
     backgroundColor: theme.control,
   },
-  face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: space.sm },
+  face: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
   focused: { borderColor: theme.text, outlineWidth: 0, outlineStyle: 'solid' },
   invalid: { borderColor: theme.tones.danger.text },
 }));

@@ -5,7 +5,11 @@ import { Column, Row } from './layout';
 import { Text } from './Text';
 
 /** A few numbers side by side, each over its label. */
-export function Figures({ items }: { items: readonly { value: number | string; label: string }[] }): ReactNode {
+export function Figures({
+  items,
+}: {
+  items: readonly { value: number | string; label: string }[];
+}): ReactNode {
   const styles = useStyles();
   return (
     <Row align="stretch">

@@ -21,7 +21,11 @@ export function Illustration({ icon, tone }: { icon: IconName; tone: Pastel }): 
   return (
     <View aria-hidden style={styles.scene}>
       <Svg viewBox="0 0 240 150" style={StyleSheet.absoluteFill}>
-        <Path d={sparkle(22, 34, 10) + sparkle(222, 112, 8)} fill={tones[tone].text} opacity={0.55} />
+        <Path
+          d={sparkle(22, 34, 10) + sparkle(222, 112, 8)}
+          fill={tones[tone].text}
+          opacity={0.55}
+        />
         <Path d={sparkle(204, 16, 6)} fill={neighbour(1).text} opacity={0.55} />
         <Circle cx={14} cy={104} r={3} fill={neighbour(4).text} opacity={0.4} />
       </Svg>
@@ -35,7 +39,13 @@ export function Illustration({ icon, tone }: { icon: IconName; tone: Pastel }): 
 }
 
 const useStyles = themedStyles((theme) => ({
-  scene: { width: 240, height: 150, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  scene: {
+    width: 240,
+    height: 150,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   print: {
     position: 'absolute',
     width: 100,
@@ -46,7 +56,11 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.floating,
     boxShadow: theme.shadow.card,
   },
-  left: { transform: [{ translateX: -48 }, { translateY: 6 }, { rotate: '-13deg' }, { scale: 0.86 }] },
-  right: { transform: [{ translateX: 48 }, { translateY: 6 }, { rotate: '12deg' }, { scale: 0.86 }] },
+  left: {
+    transform: [{ translateX: -48 }, { translateY: 6 }, { rotate: '-13deg' }, { scale: 0.86 }],
+  },
+  right: {
+    transform: [{ translateX: 48 }, { translateY: 6 }, { rotate: '12deg' }, { scale: 0.86 }],
+  },
   picture: { flex: 1, borderRadius: 10, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -42,7 +42,10 @@ function Content({ title, detail, icon, tone, leading, trailing, lines }: RowCon
 }
 
 /** A row of a `ListGroup`. */
-export function ListRow({ onPress, ...content }: RowContent & { onPress?: (() => unknown) | undefined }): ReactNode {
+export function ListRow({
+  onPress,
+  ...content
+}: RowContent & { onPress?: (() => unknown) | undefined }): ReactNode {
   const styles = useStyles();
   return onPress ? (
     <Touchable onPress={onPress} style={styles.row}>
@@ -103,7 +106,13 @@ export function ListGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
-  row: { minHeight: 60, padding: space.md, flexDirection: 'row', alignItems: 'center', gap: space.md },
+  row: {
+    minHeight: 60,
+    padding: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+  },
   between: { paddingHorizontal: space.md },
   track: {
     width: 50,

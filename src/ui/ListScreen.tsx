@@ -25,6 +25,11 @@ interface ListScreenProps<Item> extends FrameProps {
 
 const GUTTER = space.md / 2;
 
+/** A section of a list's items, or nothing if it would be empty. */
+export function titled<Item>(title: string, items: readonly Item[]): (Item | string)[] {
+  return items.length > 0 ? [title, ...items] : [];
+}
+
 /** A screen whose list mounts only what is in view. */
 export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>): ReactNode {
   const { items, renderItem, columns = 1, loading, empty, lead, ...frame } = props;
@@ -35,7 +40,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
       <Screen {...frame}>{trouble}</Screen>
     ) : (
       <Screen {...frame} action={undefined} centered>
-        <EmptyState action={frame.action && { icon: 'add', ...frame.action }} {...empty} />
+        <EmptyState action={frame.action} {...empty} />
       </Screen>
     );
   }

@@ -39,6 +39,11 @@ export function Notice({ message, tone = 'sky', icon, action }: NoticeProps): Re
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.field, paddingHorizontal: space.md },
   message: { flex: 1, paddingVertical: 10 },
-  action: { minHeight: size.touch, minWidth: size.touch, alignItems: 'center', justifyContent: 'center' },
+  action: {
+    minHeight: size.touch,
+    minWidth: size.touch,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   link: { textDecorationLine: 'underline' },
 });

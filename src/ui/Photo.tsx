@@ -14,14 +14,27 @@ interface FrameProps {
   ratio?: number;
   /** Shows all of the picture, on no ground of its own. */
   whole?: boolean;
+  /** Rounder, to follow the corners of a hero card. */
+  inHero?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Chips and buttons laid over the top edge. */
   children?: ReactNode;
 }
 
 /** A picture at any address, or a placeholder while it has none. */
-export function Picture({ uri, label = '', ratio, whole, style, children }: FrameProps & { uri: string | null }): ReactNode {
-  const ground = { backgroundColor: useTheme().tones.neutral.fill, borderRadius: radius.photo };
+export function Picture({
+  uri,
+  label = '',
+  ratio,
+  whole,
+  inHero,
+  style,
+  children,
+}: FrameProps & { uri: string | null }): ReactNode {
+  const ground = {
+    backgroundColor: useTheme().tones.neutral.fill,
+    borderRadius: inHero ? radius.panel - space.sm : radius.photo,
+  };
   return (
     <View style={[styles.frame, !whole && ground, { aspectRatio: ratio }, style]}>
       {uri ? (
@@ -44,7 +57,11 @@ export function Picture({ uri, label = '', ratio, whole, style, children }: Fram
 }
 
 /** A stored photo. The thumbnail stands in until the full size is on this device. */
-export function Photo({ id, size = 'thumb', ...frame }: FrameProps & { id: string; size?: PhotoSize }): ReactNode {
+export function Photo({
+  id,
+  size = 'thumb',
+  ...frame
+}: FrameProps & { id: string; size?: PhotoSize }): ReactNode {
   const thumb = usePhotoUri(id, 'thumb');
   return <Picture uri={usePhotoUri(id, size) ?? thumb} {...frame} />;
 }

@@ -10,12 +10,19 @@ interface PickerFieldProps<Value> extends FieldProps<Value> {
 }
 
 /** One of many options, chosen in the system's picker. */
-export function PickerField<Value extends string>({ options, value, onChange, ...labels }: PickerFieldProps<Value>): ReactNode {
+export function PickerField<Value extends string>({
+  options,
+  value,
+  onChange,
+  ...labels
+}: PickerFieldProps<Value>): ReactNode {
   const theme = useTheme();
   const [wheelShown, setWheelShown] = useState(false);
   const chosen = options.find((option) => option.value === value);
   const text = chosen?.label ?? 'Choose one';
-  const face = <FieldFace text={text} icon="chevron-down" isEmpty={!chosen} invalid={!!labels.error} />;
+  const face = (
+    <FieldFace text={text} icon="chevron-down" isEmpty={!chosen} invalid={!!labels.error} />
+  );
   const picker = (
     <Picker
       aria-label={labels.label}

@@ -12,7 +12,15 @@ export function Spinner({ label = 'Loading' }: { label?: string }): ReactNode {
   );
 }
 
-export function ProgressBar({ label, done, total }: { label: string; done: number; total: number }): ReactNode {
+export function ProgressBar({
+  label,
+  done,
+  total,
+}: {
+  label: string;
+  done: number;
+  total: number;
+}): ReactNode {
   const styles = useStyles();
   const percent = total > 0 ? Math.round((100 * done) / total) : 0;
   return (

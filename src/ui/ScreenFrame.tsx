@@ -36,9 +36,19 @@ export function useBottomEdge(): number {
 }
 
 /** What `Screen` and `ListScreen` share. Its child scrolls clear of everything that floats. */
-export function ScreenFrame(props: FrameProps & { children(scroll: ScrollProps): ReactNode }): ReactNode {
+export function ScreenFrame(
+  props: FrameProps & { children(scroll: ScrollProps): ReactNode },
+): ReactNode {
   const tabButtons = useContext(TabButtonsContext);
-  const { title, overline, onBack = !tabButtons && goBack, buttons, toolbar, action, footer } = props;
+  const {
+    title,
+    overline,
+    onBack = !tabButtons && goBack,
+    buttons,
+    toolbar,
+    action,
+    footer,
+  } = props;
   const styles = useStyles();
   const { top } = useSafeAreaInsets();
   const bottom = useBottomEdge() + (tabButtons ? size.tabBar + space.md : space.xs);
@@ -71,7 +81,11 @@ export function ScreenFrame(props: FrameProps & { children(scroll: ScrollProps):
       </Column>
       {props.children({
         onScroll: ({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > space.xs),
-        contentContainerStyle: { paddingHorizontal: space.xl, paddingTop: space.xs, paddingBottom: clearance },
+        contentContainerStyle: {
+          paddingHorizontal: space.xl,
+          paddingTop: space.xs,
+          paddingBottom: clearance,
+        },
         keyboardShouldPersistTaps: 'handled',
       })}
       {footer ? (
@@ -81,7 +95,7 @@ export function ScreenFrame(props: FrameProps & { children(scroll: ScrollProps):
       ) : null}
       {action && (
         <View style={[styles.action, { bottom }]}>
-          <Button icon="add" {...action} />
+          <Button {...action} />
         </View>
       )}
     </View>

@@ -14,7 +14,12 @@ interface SegmentedProps<Value> {
 }
 
 /** Switches between the views of one screen. */
-export function Segmented<Value>({ label, options, value, onChange }: SegmentedProps<Value>): ReactNode {
+export function Segmented<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedProps<Value>): ReactNode {
   const styles = useStyles();
   const { system } = useApp().services;
   return (

@@ -1,5 +1,13 @@
 import { useEffect, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 import { Button, type ButtonVariant } from './Button';
@@ -20,7 +28,13 @@ export interface Question<Answer> {
 type SheetProps<Answer> = Question<Answer> & { onClose(answer: Answer | undefined): void };
 
 /** A question that rises from the bottom. Screens show one with `useOverlays().ask`. */
-export function Sheet<Answer>({ title, message, answers, dismissLabel = 'Cancel', onClose }: SheetProps<Answer>): ReactNode {
+export function Sheet<Answer>({
+  title,
+  message,
+  answers,
+  dismissLabel = 'Cancel',
+  onClose,
+}: SheetProps<Answer>): ReactNode {
   const styles = useStyles();
   const marginBottom = useBottomEdge();
   const dismiss = () => onClose(undefined);
@@ -36,7 +50,13 @@ export function Sheet<Answer>({ title, message, answers, dismissLabel = 'Cancel'
   }, [onClose]);
 
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={dismiss} style={styles.layer}>
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={dismiss}
+      style={styles.layer}
+    >
       <Appear rise={0} style={StyleSheet.absoluteFill}>
         <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.veil} />
       </Appear>
@@ -50,7 +70,12 @@ export function Sheet<Answer>({ title, message, answers, dismissLabel = 'Cancel'
           </Column>
           <Column gap="sm">
             {answers.map(({ value, variant = 'secondary', ...button }) => (
-              <Button key={button.label} {...button} variant={variant} onPress={() => onClose(value)} />
+              <Button
+                key={button.label}
+                {...button}
+                variant={variant}
+                onPress={() => onClose(value)}
+              />
             ))}
             <Button label={dismissLabel} variant="quiet" onPress={dismiss} />
           </Column>

@@ -76,7 +76,12 @@ function TabBar({ tabs, current, onSelect }: TabBarProps): ReactNode {
           style={[styles.tab, name === current && styles.current]}
         >
           <Icon name={icon} soft={name !== current} />
-          <Text variant="small" soft={name !== current} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+          <Text
+            variant="small"
+            soft={name !== current}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.15}
+          >
             {label}
           </Text>
         </Touchable>

@@ -18,7 +18,14 @@ const MAX_SCALE: Partial<Record<keyof typeof typeScale, number>> = {
   figure: 1.5,
 };
 
-export function Text({ variant = 'body', soft, tone, centered, style, ...rest }: TextProps): ReactNode {
+export function Text({
+  variant = 'body',
+  soft,
+  tone,
+  centered,
+  style,
+  ...rest
+}: TextProps): ReactNode {
   const theme = useTheme();
   const color = tone ? theme.tones[tone].text : soft ? theme.softText : theme.text;
   return (

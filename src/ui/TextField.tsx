@@ -20,7 +20,13 @@ export function TextField({ hint, ...props }: TextFieldProps): ReactNode {
 }
 
 /** The input alone, where its purpose is plain without a visible label. */
-export function TextBox({ label, error, onChange, code, ...input }: Omit<TextFieldProps, 'hint'>): ReactNode {
+export function TextBox({
+  label,
+  error,
+  onChange,
+  code,
+  ...input
+}: Omit<TextFieldProps, 'hint'>): ReactNode {
   const theme = useTheme();
   const field = useFieldStyles();
   const [focused, setFocused] = useState(false);

@@ -12,7 +12,15 @@ interface StackProps extends ViewProps {
   fill?: boolean;
 }
 
-export function Column({ gap = 'md', padding, align, justify, fill, style, ...rest }: StackProps): ReactNode {
+export function Column({
+  gap = 'md',
+  padding,
+  align,
+  justify,
+  fill,
+  style,
+  ...rest
+}: StackProps): ReactNode {
   const layout = {
     gap: space[gap],
     padding: padding && space[padding],
@@ -27,7 +35,9 @@ export function Row({ wrap, style, ...rest }: StackProps & { wrap?: boolean }): 
 }
 
 export function Divider({ fill }: { fill?: boolean }): ReactNode {
-  return <View style={[styles.line, fill && styles.fill, { backgroundColor: useTheme().hairline }]} />;
+  return (
+    <View style={[styles.line, fill && styles.fill, { backgroundColor: useTheme().hairline }]} />
+  );
 }
 
 const styles = StyleSheet.create({

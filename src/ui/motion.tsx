@@ -20,7 +20,12 @@ export function useEntrance(duration: number, delay = 0): Animated.Value {
 }
 
 /** Fades in while rising a little. */
-export function Appear({ delay, rise = 16, style, ...rest }: ViewProps & { delay?: number; rise?: number }): ReactNode {
+export function Appear({
+  delay,
+  rise = 16,
+  style,
+  ...rest
+}: ViewProps & { delay?: number; rise?: number }): ReactNode {
   const opacity = useEntrance(220, delay);
   const translateY = opacity.interpolate({ inputRange: [0, 1], outputRange: [rise, 0] });
   return <Animated.View {...rest} style={[style, { opacity, transform: [{ translateY }] }]} />;

@@ -1,8 +1,12 @@
-import { router, Stack, useNavigation } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, Stack, useLocalSearchParams, useNavigation } from 'expo-router';
+import type { ComponentType, ReactNode } from 'react';
 
 // Screens are see-through, so one that slid over another would show both at once.
-export const STACK_OPTIONS = { headerShown: false, animation: 'fade', animationDuration: 160 } as const;
+export const STACK_OPTIONS = {
+  headerShown: false,
+  animation: 'fade',
+  animationDuration: 160,
+} as const;
 
 export function PlainStack(): ReactNode {
   return <Stack screenOptions={STACK_OPTIONS} />;
@@ -18,4 +22,11 @@ export function goBack(): void {
 export function useGoHome(): () => void {
   const root = useNavigation<{ reset(state: { routes: { name: string }[] }): void }>('/');
   return () => root.reset({ routes: [{ name: 'index' }] });
+}
+
+/** Makes a route of a screen, whose props are then the route's parameters. */
+export function withParams<Params extends object>(Component: ComponentType<Params>): ComponentType {
+  return function Route() {
+    return <Component {...(useLocalSearchParams() as Params)} />;
+  };
 }

@@ -9,7 +9,13 @@ import { Icon, type IconName } from './Icon';
 import { Photo } from './Photo';
 import { Text } from './Text';
 
-export function IconTile({ icon, tone = 'neutral' }: { icon: IconName; tone?: Tone | undefined }): ReactNode {
+export function IconTile({
+  icon,
+  tone = 'neutral',
+}: {
+  icon: IconName;
+  tone?: Tone | undefined;
+}): ReactNode {
   return (
     <View style={[styles.tile, styles.icon, { backgroundColor: useTheme().tones[tone].fill }]}>
       <Icon name={icon} tone={tone} />
@@ -33,7 +39,7 @@ export function DayTile({ day, tone = 'neutral' }: { day: Day; tone?: Tone }): R
 }
 
 const AVATAR_SIZES = {
-  small: [28, 'small'],
+  small: [30, 'label'],
   medium: [46, 'heading'],
   large: [88, 'title'],
 } as const;
@@ -60,9 +66,23 @@ export function Avatar({ name, tone, photoId, size = 'medium' }: AvatarProps): R
   );
 }
 
+export function AvatarPair({ people }: { people: readonly AvatarProps[] }): ReactNode {
+  return (
+    <View style={styles.together}>
+      {people.map((person, index) => (
+        <View key={index} style={index > 0 && styles.overlapping}>
+          <Avatar {...person} size="small" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
   icon: { width: 40, height: 40 },
   day: { minWidth: 48, minHeight: 50, padding: space.xs },
+  together: { flexDirection: 'row' },
+  overlapping: { marginLeft: -6 },
   dayNumber: { marginTop: -3 },
 });

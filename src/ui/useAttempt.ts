@@ -27,7 +27,12 @@ export function useAttempt(): Attempt {
   async function report(error: unknown): Promise<void> {
     if (!(error instanceof PermissionDenied)) {
       system.haptic('error');
-      await ask({ title: "That didn't work", message: explain(error), answers: [], dismissLabel: 'OK' });
+      await ask({
+        title: "That didn't work",
+        message: explain(error),
+        answers: [],
+        dismissLabel: 'OK',
+      });
       return;
     }
     const [title, purpose] = PERMISSION_WORDS[error.permission];

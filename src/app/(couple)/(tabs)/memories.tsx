@@ -1,0 +1,1 @@
+export { MemoryGrid as default } from '@/components/memories/MemoryGrid';

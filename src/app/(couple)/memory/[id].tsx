@@ -1,0 +1,4 @@
+import { MemoryDetail } from '@/components/memories/MemoryDetail';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(MemoryDetail);

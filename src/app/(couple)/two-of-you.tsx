@@ -1,0 +1,1 @@
+export { CoupleSettings as default } from '@/components/settings/CoupleSettings';

@@ -1,0 +1,1 @@
+export { FirstOffer as default } from '@/components/onboarding/FirstOffer';

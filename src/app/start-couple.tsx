@@ -1,0 +1,1 @@
+export { StartCouple as default } from '@/components/onboarding/StartCouple';

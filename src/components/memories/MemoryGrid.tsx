@@ -1,0 +1,35 @@
+import { useMemo, type ReactNode } from 'react';
+import { counted } from '@/domain/text';
+import { useApp } from '@/state/hooks';
+import { useJournal } from '@/state/journalHooks';
+import { useEntries } from '@/state/recordHooks';
+import { ListScreen } from '@/ui/ListScreen';
+import { addAction, KIND_LOOKS } from '../records/kindLooks';
+import { withMonths } from '../records/withMonths';
+import { MemoryCard } from './MemoryCard';
+
+export function MemoryGrid(): ReactNode {
+  const { formats } = useApp();
+  const journal = useJournal();
+  const { entries, ...loading } = useEntries(journal.id, 'memory');
+  const items = useMemo(
+    () => withMonths(entries, ({ data }) => data.date, formats),
+    [entries, formats],
+  );
+  return (
+    <ListScreen
+      overline={entries.length > 0 ? counted(entries.length, 'moment') : 'Your story'}
+      title="Memories"
+      action={journal.readOnly ? undefined : addAction('memory')}
+      loading={loading}
+      items={items}
+      columns={2}
+      renderItem={(memory) => <MemoryCard memory={memory} />}
+      empty={{
+        ...KIND_LOOKS.memory,
+        title: journal.readOnly ? 'No memories here' : 'Add your first memory',
+        message: 'A photo and a few words are all it takes to bring a day back.',
+      }}
+    />
+  );
+}

@@ -1,0 +1,3 @@
+import type { Graphics } from '@/services/device/graphics';
+
+export const graphics: Graphics = { prepare: async () => ({ fallbackFontUris: [] }) };

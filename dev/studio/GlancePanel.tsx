@@ -1,0 +1,1 @@
+export const GlancePanel: (props: { phone: string }) => null = () => null;

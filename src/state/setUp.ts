@@ -1,5 +1,6 @@
 import { NO_ENTITLEMENT } from '@/domain/entitlement';
 import { openJournalOf, PERSONAL, type Mode } from '@/domain/journals';
+import { Problem } from '@/domain/problem';
 import { PROFILE_ID, type DataOf } from '@/domain/records/kinds';
 import type { Core } from './core';
 
@@ -18,8 +19,12 @@ export async function startCoupleJournal(
   couple: Pick<DataOf<'couple'>, 'startDate' | 'names'>,
 ): Promise<string> {
   const { services, settings, edits } = core;
-  // A journal that is already open is one whose set-up was cut short.
-  const id = openJournalOf(settings.getState().journals)?.id ?? services.crypto.uuid();
+  // One that is open already is either a set-up that was cut short, or on its way from the server.
+  const open = openJournalOf(settings.getState().journals);
+  if (open && open.linkState !== 'none') {
+    throw new Problem('Your shared journal is still on its way to this phone.');
+  }
+  const id = open?.id ?? services.crypto.uuid();
   const journal = { id, seat: 'owner', linkState: 'none', closedAt: null } as const;
   await settings.update(({ journals }) => ({
     journals: openJournalOf(journals)

@@ -7,13 +7,20 @@ export function counted(count: number, one: string, many = `${one}s`): string {
   return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
 }
 
+// Letters whose accent Unicode does not split off, and the quotes that phone keyboards curl.
+const PLAIN: Record<string, string> = {
+  ...{ ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', đ: 'd', ł: 'l', ı: 'i', ς: 'σ' },
+  ...{ '‘': "'", '’': "'", '“': '"', '”': '"' },
+};
+const ACCENTED = new RegExp(`[${Object.keys(PLAIN).join('')}]|[\\u0300-\\u036f]`, 'g');
+
 /** The form in which two spellings are compared: no case, accents or stray spaces. */
 export function fold(text: string): string {
   return text
     .normalize('NFKD')
-    .replace(/[\u0300-\u036f]/g, '')
     .toLowerCase()
-    .replace(/\s+/g, ' ')
+    .replace(ACCENTED, (character) => PLAIN[character] ?? '')
+    .replace(/\s{2,}|[^\S ]/g, ' ')
     .trim();
 }
 

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loading } from '@/state/recordHooks';
 import { space } from '@/theme/tokens';
@@ -16,6 +16,8 @@ interface ListScreenProps<Item> extends FrameProps {
   /** Give a memoised component, so that a change to one item redraws only that one. */
   renderItem(item: Item): ReactNode;
   columns?: number;
+  /** Names the filter or segment on show. When it changes, the list returns to its top. */
+  view?: string;
   loading?: Loading;
   /** The screen's action moves into it, unless it has its own. */
   empty: EmptyStateProps;
@@ -32,8 +34,10 @@ export function titled<Item>(title: string, items: readonly Item[]): (Item | str
 
 /** A screen whose list mounts only what is in view. */
 export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>): ReactNode {
-  const { items, renderItem, columns = 1, loading, empty, lead, ...frame } = props;
+  const { items, renderItem, columns = 1, view, loading, empty, lead, ...frame } = props;
   const trouble = loading && loading.status !== 'ready' && <LoadState {...loading} />;
+  const list = useRef<FlashListRef<Item | string>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
 
   if (items.length === 0) {
     return trouble ? (
@@ -48,6 +52,7 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
     <ScreenFrame {...frame}>
       {({ contentContainerStyle, ...scroll }) => (
         <FlashList
+          ref={list}
           {...scroll}
           contentContainerStyle={[contentContainerStyle, { paddingHorizontal: space.xl - GUTTER }]}
           data={items}

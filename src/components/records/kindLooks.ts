@@ -5,6 +5,7 @@ import type { Action } from '@/ui/Button';
 import type { IconName } from '@/ui/Icon';
 
 interface KindLook {
+  group: string;
   icon: IconName;
   tone: Pastel;
   /** Its editor is `<path>/edit`, and its detail screen, if it has one, `<path>/<id>`. */
@@ -14,13 +15,37 @@ interface KindLook {
 
 /** How each kind of content looks in a list, and where its screens are. */
 export const KIND_LOOKS = {
-  memory: { icon: 'images-outline', tone: 'blush', path: '/memory', hasDetail: true },
-  specialDay: { icon: 'gift-outline', tone: 'cream', path: '/special-day', hasDetail: false },
-  plan: { icon: 'calendar-outline', tone: 'sky', path: '/plan', hasDetail: true },
-  bucketItem: { icon: 'sparkles-outline', tone: 'lilac', path: '/bucket-item', hasDetail: false },
-  trip: { icon: 'airplane-outline', tone: 'sage', path: '/trip', hasDetail: true },
-  person: { icon: 'people-outline', tone: 'lilac', path: '/person', hasDetail: true },
-  dateLog: { icon: 'wine-outline', tone: 'blush', path: '/date', hasDetail: true },
+  memory: {
+    group: 'Memories',
+    icon: 'images-outline',
+    tone: 'blush',
+    path: '/memory',
+    hasDetail: true,
+  },
+  specialDay: {
+    group: 'Special days',
+    icon: 'gift-outline',
+    tone: 'cream',
+    path: '/special-day',
+    hasDetail: false,
+  },
+  plan: { group: 'Plans', icon: 'calendar-outline', tone: 'sky', path: '/plan', hasDetail: true },
+  bucketItem: {
+    group: 'Bucket list',
+    icon: 'sparkles-outline',
+    tone: 'lilac',
+    path: '/bucket-item',
+    hasDetail: false,
+  },
+  trip: { group: 'Trips', icon: 'airplane-outline', tone: 'sage', path: '/trip', hasDetail: true },
+  person: {
+    group: 'People',
+    icon: 'people-outline',
+    tone: 'lilac',
+    path: '/person',
+    hasDetail: true,
+  },
+  dateLog: { group: 'Dates', icon: 'wine-outline', tone: 'blush', path: '/date', hasDetail: true },
 } as const satisfies Partial<Record<Kind, KindLook>>;
 
 export type ListedKind = keyof typeof KIND_LOOKS;

@@ -1,5 +1,5 @@
-import { DAY_MS, type Instant } from '../days';
-import type { DataOf, Kind } from './kinds';
+import { DAY_MS, localDay, type Day, type Instant } from '../days';
+import { rulesOf, type DataOf, type Kind } from './kinds';
 
 export const DAYS_KEPT_AFTER_DELETION = 30;
 
@@ -45,6 +45,12 @@ export interface Entry<K extends Kind> extends LocalRecord {
 export function photoIdsOf({ kind, data }: Pick<Revision, 'kind' | 'data'>): string[] {
   const content = kind === 'replaced' ? (data as DataOf<'replaced'> | null)?.data : data;
   return (content as { photoIds?: string[] } | null | undefined)?.photoIds ?? [];
+}
+
+/** The day that a record is about, if its kind has one. */
+export function dayOf({ kind, data }: { kind: Kind; data: object }): Day | undefined {
+  const when = rulesOf(kind).when?.(data);
+  return when?.includes('T') ? localDay(when) : when;
 }
 
 export function isDueForRemoval({ deletedAt, data }: Revision, now: number): boolean {

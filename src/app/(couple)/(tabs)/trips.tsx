@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/Screen';
-
-export default function TripsRoute(): ReactNode {
-  return <Screen title="Trips">{null}</Screen>;
-}
+export { TripList as default } from '@/components/trips/TripList';

@@ -1,0 +1,4 @@
+import { TripEditor } from '@/components/trips/TripEditor';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(TripEditor);

@@ -1,0 +1,36 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import { dayOf, type Entry } from '@/domain/records/record';
+import { rulesOf } from '@/domain/records/kinds';
+import { snippet } from '@/domain/search';
+import { useApp } from '@/state/hooks';
+import { ListGroup, ListRow } from '@/ui/ListRow';
+import { KIND_LOOKS, recordRoute, type ListedKind } from '../records/kindLooks';
+
+interface SearchResultProps {
+  entry: Entry<ListedKind>;
+  words: readonly string[];
+  readOnly: boolean;
+}
+
+export const SearchResult = memo(function SearchResult({
+  entry,
+  words,
+  readOnly,
+}: SearchResultProps): ReactNode {
+  const { formats } = useApp();
+  const { icon, tone, hasDetail } = KIND_LOOKS[entry.kind];
+  const day = dayOf(entry);
+  return (
+    <ListGroup>
+      <ListRow
+        title={rulesOf(entry.kind).headline?.(entry.data) ?? ''}
+        detail={[day && formats.shortDay(day), snippet(entry, words)].filter(Boolean).join(' · ')}
+        lines={2}
+        icon={icon}
+        tone={tone}
+        onPress={hasDetail || !readOnly ? () => router.navigate(recordRoute(entry)) : undefined}
+      />
+    </ListGroup>
+  );
+});

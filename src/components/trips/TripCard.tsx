@@ -1,0 +1,52 @@
+import { router } from 'expo-router';
+import { memo, type ReactNode } from 'react';
+import type { Entry } from '@/domain/records/record';
+import { counted } from '@/domain/text';
+import { tripDates, tripLength } from '@/domain/trips';
+import { useApp } from '@/state/hooks';
+import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { Cover } from '@/ui/Cover';
+import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { recordRoute } from '../records/kindLooks';
+
+export const TripCard = memo(function TripCard({ trip }: { trip: Entry<'trip'> }): ReactNode {
+  const [photoId] = trip.data.photoIds;
+  return (
+    <Card padding="xs" gap="none" onPress={() => router.navigate(recordRoute(trip))}>
+      <Cover photoId={photoId} ratio={photoId ? 2 : 3.4} seed={trip.id} icon="map-outline" />
+      <Column padding="lg">
+        <TripSummary trip={trip} />
+      </Column>
+    </Card>
+  );
+});
+
+export function TripSummary({
+  trip: { data },
+  large,
+}: {
+  trip: Entry<'trip'>;
+  large?: boolean;
+}): ReactNode {
+  const { formats } = useApp();
+  return (
+    <Column>
+      <Column gap="xxs">
+        <Text variant={large ? 'figure' : 'heading'} numberOfLines={large ? undefined : 2}>
+          {data.title}
+        </Text>
+        <Text variant="caption" soft>
+          {tripDates(data, formats)}
+        </Text>
+      </Column>
+      <Row gap="sm" wrap>
+        <Chip icon="sunny-outline" label={counted(tripLength(data), 'day')} />
+        {data.places.length > 0 && (
+          <Chip icon="location-outline" label={counted(data.places.length, 'place')} />
+        )}
+      </Row>
+    </Column>
+  );
+}

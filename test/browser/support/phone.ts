@@ -133,6 +133,14 @@ export class Phone {
     );
   }
 
+  /** The text that the app keeps under a storage key. */
+  stored(key) {
+    return this.page.evaluate(
+      async (key) => (await window.phone.services.storage.read([key]))[0] ?? '',
+      key,
+    );
+  }
+
   /** The files on the phone's disk, by name. */
   async files() {
     const files = await this.page.evaluate(async () => {

@@ -232,10 +232,17 @@ export const kinds = {
       photoIds: z.tuple([field.uuid]),
       keyId: field.uuid,
       sourceId: field.uuid.nullable().default(null),
+      /** The record that it was moved from. */
+      origin: fields({ journalId: field.recordId, kind: z.string().max(40), id: field.recordId })
+        .nullable()
+        .default(null),
       createdAt: field.instant,
     }),
     { noun: 'vault photo', livesIn: 'personal', role: 'vault', when: ({ createdAt }) => createdAt },
   ),
+
+  /** Its id is a plain photo's that went to the vault. It outlasts the vault's copy. */
+  hiddenPhoto: kind(fields({}), { noun: 'hidden photo', livesIn: 'personal', role: 'vault' }),
 
   /** Its id is a `keyId`. It exists once the recovery code that seals the key has been saved. */
   vaultKey: kind(fields({ sealedKey: z.string().max(400), createdAt: field.instant }), {

@@ -31,6 +31,8 @@ export interface LocalRecord extends Revision {
   pending: boolean;
   /** What the server sent while an edit was pending here. */
   incoming?: SyncedRecord;
+  /** From a backup, and not yet seen by the server: its stamp, should it have to undo a deletion there. */
+  restored?: Pick<Revision, 'changeId' | 'updatedAt'>;
   /** Why the server turned the last edit down, and what that edit said. */
   refusal?: { reason: string; data: object | null };
 }

@@ -1,97 +1,98 @@
-// The records of one pull. Their data goes from the database to the reply as text, unparsed.
+// The records of one pull. PostgreSQL writes their JSON, and only game answers are parsed here.
 import { PERSONAL } from '@/domain/journals';
 import { PROFILE_ID } from '@/domain/records/kinds';
 import type { SyncedRecord } from '@/domain/records/record';
 import { LIMITS } from '@/domain/sync/protocol';
 import { asSeenBy, roundIds } from '@/domain/sync/secrecy';
 import type { Cursor, Position } from './cursor';
-import type { Sql } from './database';
+import { only, type Sql } from './database';
 import type { Holding } from './journals';
-import { parsed, RECORD, type Stored } from './records';
 import { MEGABYTE } from './refusal';
 
 /** Cuts a page short when its records are unusually long. */
 const BYTES_PER_JOURNAL = 4 * MEGABYTE;
 
-type Row = Omit<Stored<SyncedRecord>, 'journalId'>;
+// $2 is the journal's id. Ids, kinds and stamps were checked on their way in, and need no escaping.
+const AS_JSON = `concat(
+  '{"kind":"', kind, '","journalId":"', $2::text, '","id":"', id, '","changeId":"', change_id,
+  '","version":', version, ',"updatedAt":"', updated_at,
+  '","deletedAt":', coalesce('"' || deleted_at || '"', 'null'),
+  ',"data":', coalesce(data, 'null'), '}')`;
 
-export interface Page {
+const isAnswer = (json: string): boolean => json.startsWith('{"kind":"gameAnswer"');
+
+interface Page {
   /** Each as JSON. */
   records: string[];
   at: Cursor['at'];
   hasMore: boolean;
 }
 
-/** Ids, kinds and stamps were checked on their way in, and hold nothing that JSON escapes. */
-function toJson(journalId: string, row: Row): string {
-  const deletedAt = row.deletedAt && `"${row.deletedAt}"`;
-  return (
-    `{"id":"${row.id}","changeId":"${row.changeId}","version":${row.version},` +
-    `"updatedAt":"${row.updatedAt}","deletedAt":${deletedAt},` +
-    `"journalId":"${journalId}","kind":"${row.kind}","data":${row.data}}`
-  );
-}
-
-async function shownTo(sql: Sql, holding: Holding, rows: Row[]): Promise<string[]> {
-  const isAnswer = ({ kind }: Row): boolean => kind === 'gameAnswer';
-  const answerIds = rows.filter(isAnswer).flatMap(({ id }) => roundIds(id));
+async function shownTo(sql: Sql, holding: Holding, records: string[]): Promise<string[]> {
+  const parse = (json: string) => JSON.parse(json) as SyncedRecord;
+  const answerIds = records.filter(isAnswer).flatMap((json) => roundIds(parse(json).id));
+  if (answerIds.length === 0) return records;
   // Later versions are left out, or a reveal since would uncover an answer that it had replaced.
-  const answers = answerIds.length
-    ? await sql.query<Pick<Row, 'id' | 'deletedAt'>>(
-        `select id, deleted_at as "deletedAt" from records
-         where journal_key = $1 and kind = 'gameAnswer' and id = any($2) and version <= $3`,
-        [holding.key, answerIds, holding.version],
-      )
-    : [];
+  const answers = await sql.query<Pick<SyncedRecord, 'id' | 'deletedAt'>>(
+    `select id, deleted_at as "deletedAt" from records
+     where journal_key = $1 and kind = 'gameAnswer' and id = any($2) and version <= $3`,
+    [holding.key, answerIds, holding.version],
+  );
   const byId = new Map(answers.map((answer) => [answer.id, answer]));
-  return rows.map((row) => {
-    if (!isAnswer(row)) return toJson(holding.id, row);
-    const answer = { ...parsed(row), journalId: holding.id };
-    return JSON.stringify(asSeenBy(holding, answer, (id) => byId.get(id)));
-  });
-}
-
-function readHeader(sql: Sql, { key, id }: Holding): Promise<Row[]> {
-  return sql.query(
-    `select ${RECORD} from records where journal_key = $1 and kind = $2 and id = $3`,
-    id === PERSONAL ? [key, 'profile', PROFILE_ID] : [key, 'couple', id],
+  return records.map((json) =>
+    isAnswer(json) ? JSON.stringify(asSeenBy(holding, parse(json), (id) => byId.get(id))) : json,
   );
 }
 
-function readAfter(sql: Sql, holding: Holding, after: number, limit: number): Promise<Row[]> {
+function readHeader(sql: Sql, { key, id }: Holding): Promise<{ json: string; version: number }[]> {
   return sql.query(
-    `select ${RECORD} from (
-       select *, sum(octet_length(data)) over (order by version rows unbounded preceding) as bytes
-       from records where journal_key = $1 and version > 0 and version > $2 and version <= $3
-       order by version limit $4
-     ) page where coalesce(bytes, 0) <= $5 order by version`,
-    [holding.key, after, holding.version, limit, BYTES_PER_JOURNAL],
+    `select ${AS_JSON} as json, version from records
+     where journal_key = $1 and kind = $3 and id = $4`,
+    [key, id, ...(id === PERSONAL ? ['profile', PROFILE_ID] : ['couple', id])],
   );
+}
+
+async function readOn(
+  sql: Sql,
+  holding: Holding,
+  { after, early = 0 }: Position,
+  limit: number,
+): Promise<{ shown: string[]; reached: number }> {
+  if (limit === 0 || after === holding.version) return { shown: [], reached: after };
+  const { lines, reached } = only(
+    await sql.query<{ lines: string | null; reached: number }>(
+      `select string_agg(${AS_JSON}, chr(10)) filter (where version <> $5) as lines,
+         coalesce(max(version), $3) as reached
+       from (
+         select *, sum(octet_length(data)) over (order by version rows unbounded preceding) as bytes
+         from records where journal_key = $1 and version > 0 and version > $3 and version <= $4
+         order by version limit $6
+       ) page where coalesce(bytes, 0) <= $7`,
+      [holding.key, holding.id, after, holding.version, early, limit, BYTES_PER_JOURNAL],
+    ),
+  );
+  return { shown: await shownTo(sql, holding, lines?.split('\n') ?? []), reached };
 }
 
 /** A journal new to the device sends its header first, so that Home can open before the rest. */
 export async function readPage(sql: Sql, holdings: Holding[], from: Cursor['at']): Promise<Page> {
-  const records: string[] = [];
+  const page: Page = { records: [], at: {}, hasMore: false };
   const positions = new Map<Holding, Position>();
   for (const holding of holdings) {
     const known = from[holding.key];
     const [header] = known || holding.version === 0 ? [] : await readHeader(sql, holding);
-    if (header) records.push(toJson(holding.id, header));
-    positions.set(holding, { after: 0, early: header?.version, ...known });
+    if (header) page.records.push(header.json);
+    positions.set(holding, known ?? { after: 0, early: header?.version });
   }
 
-  const at: Cursor['at'] = {};
-  let hasMore = false;
   // Holdings end with the open journal, which is the one that the user is waiting for.
-  for (const [holding, { after, early }] of [...positions].reverse()) {
-    const room: number = hasMore ? 0 : LIMITS.recordsPerPull - records.length;
-    const rows: Row[] =
-      room > 0 && after < holding.version ? await readAfter(sql, holding, after, room) : [];
-    const unsent = rows.filter(({ version }) => version !== early);
-    records.push(...(await shownTo(sql, holding, unsent)));
-    const reached = rows.at(-1)?.version ?? after;
-    at[holding.key] = { after: reached, early: early && early > reached ? early : undefined };
-    hasMore ||= reached < holding.version;
+  for (const [holding, position] of [...positions].reverse()) {
+    const room = page.hasMore ? 0 : LIMITS.recordsPerPull - page.records.length;
+    const { shown, reached } = await readOn(sql, holding, position, room);
+    const { early = 0 } = position;
+    page.records.push(...shown);
+    page.at[holding.key] = { after: reached, ...(early > reached && { early }) };
+    page.hasMore ||= reached < holding.version;
   }
-  return { records, at, hasMore };
+  return page;
 }

@@ -12,7 +12,8 @@ export const syncRoutes: Routes = async (api, { resources }) => {
   await api.register(compress, {
     globalDecompression: false,
     encodings: ['br', 'gzip'],
-    // Half the time of the usual quality, for under 1% more bytes.
+    // Much quicker than the usual levels, for about 1% more bytes.
+    zlibOptions: { chunkSize: 64 * 1024, level: 5 },
     brotliOptions: {
       chunkSize: 64 * 1024,
       params: { [constants.BROTLI_PARAM_QUALITY]: 3, [constants.BROTLI_PARAM_LGWIN]: 17 },

@@ -12,4 +12,6 @@ export interface Calendar {
    * May throw `PermissionDenied`.
    */
   save(event: CalendarEvent, eventId: string | null): Promise<string>;
+  /** Does nothing if the event is already gone. May throw `PermissionDenied`. */
+  remove(eventId: string): Promise<void>;
 }

@@ -1,0 +1,67 @@
+import {
+  localDay,
+  localMoment,
+  localTime,
+  MINUTE_MS,
+  toInstant,
+  type Day,
+  type Instant,
+  type TimeOfDay,
+} from './days';
+import * as field from './records/fields';
+import type { DataOf } from './records/kinds';
+
+/** Titles reach the calendar and the widgets, so this one names nobody. */
+export const UNTITLED_PLAN = 'A date';
+/** A plan has no end, but a calendar event needs one. */
+export const PLAN_LENGTH_MS = 120 * MINUTE_MS;
+
+type Timing = Pick<DataOf<'plan'>, 'startsAt' | 'status'>;
+
+/** `passed` is a plan whose time has come, with no word yet on whether it happened. */
+export type PlanStage = 'upcoming' | 'passed' | 'done' | 'cancelled';
+
+export function stageOf({ status, startsAt }: Timing, now: Instant): PlanStage {
+  if (status !== 'planned') return status;
+  return startsAt > now ? 'upcoming' : 'passed';
+}
+
+/** Takes plans latest first and keeps that order, except that upcoming ones run soonest first. */
+export function plansByStage<Plan extends { data: Timing }>(
+  plans: readonly Plan[],
+  now: Instant,
+): Record<PlanStage, Plan[]> {
+  const stages: Record<PlanStage, Plan[]> = { upcoming: [], passed: [], done: [], cancelled: [] };
+  for (const plan of plans) stages[stageOf(plan.data, now)].push(plan);
+  stages.upcoming.reverse();
+  return stages;
+}
+
+export interface WallTime {
+  date: Day;
+  time: TimeOfDay;
+}
+
+/** A saved start, with the date and time that it was shown as. */
+export type ShownStart = WallTime & { startsAt: Instant };
+
+export function shownStart(startsAt: Instant): ShownStart {
+  return { date: localDay(startsAt), time: localTime(startsAt), startsAt };
+}
+
+/**
+ * The moment that a date and time name in the device's zone. Left as they were shown, they keep the
+ * saved moment: a wall time has no seconds, and comes twice on the night that the clocks go back.
+ */
+export function readStart(
+  { date, time }: WallTime,
+  shown?: ShownStart,
+): Instant | { field: keyof WallTime; problem: string } {
+  if (shown?.date === date && shown.time === time) return shown.startsAt;
+  const problem = field.day.safeParse(date).error?.issues[0]?.message;
+  if (problem) return { field: 'date', problem };
+  if (!time) return { field: 'time', problem: 'Choose a time' };
+  const moment = localMoment(date, time);
+  if (localTime(moment) === time) return toInstant(moment);
+  return { field: 'time', problem: 'The clocks go forward that day and skip this time' };
+}

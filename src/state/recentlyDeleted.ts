@@ -59,14 +59,15 @@ export async function bringBack({ records, edits, services }: Core, ref: RecordR
   if (!replaced) return edits.undoRemove([ref]);
 
   const target = { journalId: ref.journalId, kind: replaced.kind, id: replaced.recordId };
-  const standing = (await records.get(target))?.data;
-  if (standing && !dequal(standing, replaced.data)) {
-    await edits.revise([{ ...ref, id: services.crypto.uuid() }], () => ({
-      data: { ...replaced, data: standing },
-      deletedAt: toInstant(edits.correctedNow()),
-    }));
-  }
-  await edits.revise([target], () => ({ data: replaced.data, deletedAt: null }));
+  const keeper = { ...ref, id: services.crypto.uuid() };
+  const collection = records.collection(target.journalId, target.kind);
+  await collection.load();
+  await edits.revise([keeper, target], (_, item) => {
+    if (item === target) return { data: replaced.data, deletedAt: null };
+    const standing = collection.get(target.id)?.data;
+    if (!standing || dequal(standing, replaced.data)) return undefined;
+    return { data: { ...replaced, data: standing }, deletedAt: toInstant(edits.correctedNow()) };
+  });
   await edits.removeForGood([ref]);
 }
 
@@ -92,8 +93,7 @@ export async function removeForGood(core: Core, refs: readonly RecordRef[]): Pro
  * Empties what was deleted 30 days ago. The server does the same to its own copy, so this is no
  * edit: as one, it would beat a partner's bringing the record back while this phone was away.
  */
-export async function removeExpired({ records, edits, photoLibrary }: Core): Promise<void> {
-  const now = edits.correctedNow();
+export async function removeExpired({ records, photoLibrary }: Core, now: number): Promise<void> {
   const expired = (await records.all()).filter((record) => isDueForRemoval(record, now));
   await records.update(expired, (current) =>
     current && isDueForRemoval(current, now) ? { ...current, data: null } : current,

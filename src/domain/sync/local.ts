@@ -52,12 +52,13 @@ export function afterPush(local: LocalRecord, result: ChangeResult): LocalRecord
   return incoming ? afterPull(next, incoming) : next;
 }
 
-/** The server went back to a backup, so its versions mean nothing and it may lack any record. */
+/** The server went back to a backup, so it may lack any record that this member can send. */
 export function afterRestore(local: LocalRecord, member: Membership): LocalRecord | undefined {
   if (local.kind === 'photo') return undefined;
-  const { incoming, ...record } = local;
   const maySend = !isGameRecord(local) || (holdsSeatOf(local.id, member) && !isWithheld(local));
-  return { ...record, version: null, pending: local.pending || maySend };
+  if (!maySend || member.linkState === 'unlinked') return local;
+  const { incoming, ...record } = local;
+  return { ...record, pending: true };
 }
 
 export function afterRetry(local: LocalRecord): LocalRecord {

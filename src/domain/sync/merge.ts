@@ -88,7 +88,8 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
   }
 
   function keepLoser(loser: Revision, winner: Revision): void {
-    if (loser.deletedAt || loser.kind === 'gameMark' || dequal(loser.data, winner.data)) return;
+    // Both members are shown a replaced version, so it never holds a game answer.
+    if (loser.deletedAt || isGameRecord(loser) || dequal(loser.data, winner.data)) return;
     const stamp = toInstant(now);
     write({
       journalId: loser.journalId,
@@ -112,7 +113,7 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
     if (change.kind === 'gameMark') return undefined;
     if (data && !(data.answer && data.guess)) return 'Give both an answer and a guess.';
     if (isRevealed(change.id, findAnswer)) return "An answer can't be changed after the reveal.";
-    // A replaced version would show the answer to the partner, so the first to arrive stands.
+    // With no replaced version to keep the other in, the first answer to arrive stands.
     return crossed ? 'You already answered this one on another device.' : undefined;
   }
 
@@ -127,7 +128,9 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
     }
     if (member.linkState === 'unlinked') return refused(changeId, API_ERRORS.journal_closed[1]);
 
-    const crossed = !!current && current.version !== baseVersion && current.deviceId !== deviceId;
+    // A base above the current version is one that a restore took back, and it followed this row.
+    const isUnseen = !!current && current.version > (baseVersion ?? 0);
+    const crossed = isUnseen && current.deviceId !== deviceId;
     const reason = gameRefusal(change, crossed);
     if (reason)
       return { ...refused(changeId, reason), ...(current && { current: shown(current) }) };
@@ -139,7 +142,9 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
       return { changeId, status: 'superseded', current: shown(current) };
     }
 
-    if (crossed) keepLoser(current, revision);
+    // Clamped stamps can't put one device's edits in order, so this may be an old one come late.
+    const mayBeLate = isUnseen && revision.updatedAt !== change.updatedAt;
+    if (crossed || mayBeLate) keepLoser(current, revision);
     const earlierChangeIds = earlier.slice(0, REMEMBERED_CHANGES);
     const row = write({ ...revision, deviceId, earlierChangeIds });
     if (row.kind === 'gameAnswer' && isRevealed(row.id, findAnswer)) {

@@ -39,6 +39,8 @@ export class Contact {
   established = false;
   /** The server may hold records that this device lacks. */
   behind = true;
+  /** The server's clock at the last pull. This phone's own may have jumped since. */
+  serverNow = 0;
   readonly pulls = new Requests();
   readonly pushes = new Requests();
   /** Replies are taken in one at a time. */

@@ -70,15 +70,15 @@ export function startSyncEngine(host: SyncHost): SyncEngine {
     });
   }
 
-  async function sweepIfSafe(): Promise<void> {
+  async function tidyIfSafe(): Promise<void> {
     if (!isCaughtUp()) return;
     ledger.hasLeftovers = false;
-    await host.sweep();
+    await host.tidy(contact.serverNow);
   }
 
   async function photoStep(): Promise<Next> {
     if (!isIndexed) return 'idle';
-    if (ledger.hasLeftovers) await contact.inTurn(sweepIfSafe);
+    if (ledger.hasLeftovers) await contact.inTurn(tidyIfSafe);
     await mover.plan();
     host.onProgress();
     return isCaughtUp() ? mover.moveSome(contact.pushes.signal) : 'idle';

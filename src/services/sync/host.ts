@@ -1,5 +1,5 @@
 import { openJournalOf, PERSONAL, type CoupleJournal } from '@/domain/journals';
-import type { Couple } from '@/domain/sync/protocol';
+import type { PullReply } from '@/domain/sync/protocol';
 import type { ClockReading } from '@/domain/sync/stamps';
 import type { BackendSession } from '../backend/backend';
 import type { System } from '../device/system';
@@ -15,15 +15,21 @@ export interface SyncHost {
   journals(): readonly CoupleJournal[];
   cursor(): string | null;
   /** Comes before a page's records are stored. */
-  beforePage(couples: Couple[], clock: ClockReading): Promise<void>;
+  beforePage(page: PullReply, clock: ClockReading): Promise<void>;
   /** Comes once they are on disk. */
-  afterPage(cursor: string, hasMore: boolean): Promise<void>;
-  /** Removes the photos that no record uses. Called only while no record is on its way. */
-  sweep(): Promise<void>;
+  afterPage(page: PullReply): Promise<void>;
+  /** Removes expired records and unused photos. Called only while no record is on its way. */
+  tidy(now: number): Promise<void>;
   /** The engine's `progress` may have changed. */
   onProgress(): void;
 }
 
 export function takesChanges(host: SyncHost, journalId: string): boolean {
   return journalId === PERSONAL || journalId === openJournalOf(host.journals())?.id;
+}
+
+/** An unlinked journal still takes the photos of its records, so that both members keep them. */
+export function takesPhotos(host: SyncHost, journalId: string): boolean {
+  const journal = host.journals().find(({ id }) => id === journalId);
+  return takesChanges(host, journalId) || journal?.linkState === 'unlinked';
 }

@@ -4,12 +4,13 @@ import { PHOTO_SIZES, type PhotoSize } from '@/domain/photos';
 import type { DataOf } from '@/domain/records/kinds';
 import { photoIdsOf, type LocalRecord } from '@/domain/records/record';
 import type { UploadQuery } from '@/domain/sync/protocol';
-import { takesChanges, type SyncHost } from './host';
+import type { RecordStore } from '../records/recordStore';
+import { takesChanges, takesPhotos, type SyncHost } from './host';
 import { keyOf } from './outbox';
 import { isHeldBack, photoHiddenBy } from './vaultRules';
 
 /** How the last try at one file went. It counts until the server says something new of the photo. */
-export type Attempt = 'uploaded' | 'failed' | { refusal: string };
+export type Attempt = 'sent' | 'failed' | { refusal: string };
 
 /** One photo in one journal. */
 interface Use {
@@ -24,6 +25,13 @@ export interface Transfer extends UploadQuery {
   /** False for an upload whose record the server hasn't taken yet. */
   isReady: boolean;
   attempts: Use['attempts'];
+}
+
+type FilesHere = Record<PhotoSize, ReadonlySet<string>>;
+
+export function sizesOnServer(loaded: RecordStore, journalId: string, id: string): DataOf<'photo'> {
+  const held = loaded.collection(journalId, 'photo').get(id)?.data;
+  return { thumb: false, full: false, ...held };
 }
 
 export class PhotoLedger {
@@ -70,34 +78,38 @@ export class PhotoLedger {
     this.hasNews = true;
   }
 
-  transfers(here: Record<PhotoSize, Set<string>>): Transfer[] {
+  transfers(here: FilesHere): Transfer[] {
     const hidden = this.hidden();
-    return [...this.unsettled].flatMap((use) => {
-      const { journalId, id, attempts } = use;
-      const held = this.host.records.collection(journalId, 'photo').get(id)?.data as
-        DataOf<'photo'> | null | undefined;
-      const isComplete = PHOTO_SIZES.every((size) => held?.[size] && here[size].has(id));
-      if (isComplete || use.users.size === 0) this.unsettled.delete(use);
-      const users = [...use.users.values()].filter((user) => !isHeldBack(user, this.host.records));
-      if (isComplete || users.length === 0 || hidden.has(id)) return [];
+    return [...this.unsettled]
+      .filter(({ journalId, id }) => !hidden.has(id) && takesPhotos(this.host, journalId))
+      .flatMap((use) => this.transfersOf(use, here));
+  }
 
-      const isReady = users.some(({ pending, refusal }) => !pending && !refusal);
-      return PHOTO_SIZES.flatMap((size): Transfer[] => {
-        const file = { journalId, id, size, attempts };
-        if (!here[size].has(id)) {
-          return held?.[size] ? [{ ...file, direction: 'down', isReady: true }] : [];
-        }
-        const isThere = held?.[size] || attempts[size] === 'uploaded';
-        if (isThere || !takesChanges(this.host, journalId)) return [];
-        return [{ ...file, direction: 'up', isReady }];
-      });
+  private transfersOf(use: Use, here: FilesHere): Transfer[] {
+    const { host } = this;
+    const { journalId, id, attempts } = use;
+    const held = sizesOnServer(host.records, journalId, id);
+    const isComplete = PHOTO_SIZES.every((size) => held[size] && here[size].has(id));
+    if (isComplete || use.users.size === 0) this.unsettled.delete(use);
+    const users = [...use.users.values()].filter((user) => !isHeldBack(user, host.records));
+    if (users.length === 0) return [];
+
+    // Under a refused edit the server has an earlier version, which may use the photo too.
+    const isQueued = ({ pending }: LocalRecord) => pending && takesChanges(host, journalId);
+    const isReady = users.some((user) => (user.version ?? user.incoming) && !isQueued(user));
+    return PHOTO_SIZES.flatMap((size): Transfer[] => {
+      const file = { journalId, id, size, attempts };
+      if (!here[size].has(id))
+        return held[size] ? [{ ...file, direction: 'down', isReady: true }] : [];
+      if (held[size] || attempts[size] === 'sent') return [];
+      return isReady || users.some(isQueued) ? [{ ...file, direction: 'up', isReady }] : [];
     });
   }
 
   private notePhoto({ journalId, id, data }: LocalRecord): void {
     const use = this.useOf(journalId, id);
     // News of the thumbnail can cross with the upload of the full size, which still counts.
-    if (data === null || use.attempts.thumb !== 'uploaded') use.attempts = {};
+    if (data === null || use.attempts.thumb !== 'sent') use.attempts = {};
     this.unsettled.add(use);
     this.hasNews = true;
   }

@@ -1,7 +1,7 @@
 // Moves photos a few at a time, thumbnails first. One that is refused or keeps failing holds up no
 // other.
 import pLimit from 'p-limit';
-import { CloudProblem, failedWith } from '../backend/backend';
+import { failedWith, type CloudProblem } from '../backend/backend';
 import { unlessAbandoned } from './contact';
 import type { SyncHost } from './host';
 import type { Next } from './loop';
@@ -109,7 +109,7 @@ export class PhotoMover {
     const session = await this.host.session();
     if (direction === 'up') {
       await session.upload({ journalId, id, size }, await photos.read(id, size));
-      attempts[size] = 'uploaded';
+      attempts[size] = 'sent';
     } else {
       const bytes = await session.download({ id, size });
       if (!signal.aborted && !this.ledger.hidden().has(id)) await photos.write(id, size, bytes);
@@ -120,6 +120,8 @@ export class PhotoMover {
   private refuse(refused: Transfer, { code, message }: CloudProblem): void {
     const isAlike = ({ direction, size }: Transfer) => direction === 'up' && size === refused.size;
     const affected = code === 'storage_full' ? this.transfers.filter(isAlike) : [refused];
-    for (const { attempts, size } of affected) attempts[size] = { refusal: message };
+    // A closed journal turns down only the photos of an edit that is itself listed as refused.
+    const outcome = code === 'journal_closed' ? 'sent' : { refusal: message };
+    for (const { attempts, size } of affected) attempts[size] = outcome;
   }
 }

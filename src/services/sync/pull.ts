@@ -29,16 +29,17 @@ async function pullPage(
 
   await contact.inTurn(async () => {
     if (signal.aborted) return;
+    contact.serverNow = Date.parse(page.serverTime);
     if (page.hasMore || page.restarted) contact.behind = true;
     if (page.restarted) {
       contact.established = false;
       contact.pushes.abandon();
       onRestored();
     }
-    await host.beforePage(page.couples, { serverTime: page.serverTime, sentAt, receivedAt });
+    await host.beforePage(page, { serverTime: page.serverTime, sentAt, receivedAt });
     if (page.restarted) await queueEverything(records, host.journals());
     await records.update(page.records, afterPull);
-    await host.afterPage(page.cursor, page.hasMore);
+    await host.afterPage(page);
     if (page.hasMore || signal.aborted) return;
     contact.behind = false;
     contact.established = true;

@@ -1,5 +1,6 @@
 // Sends one batch of the queue and stores what the server said of each change.
-import type { LocalRecord } from '@/domain/records/record';
+import { toInstant } from '@/domain/days';
+import { isDueForRemoval, type LocalRecord } from '@/domain/records/record';
 import { refused } from '@/domain/sync/checkChange';
 import { afterPush, toChange } from '@/domain/sync/local';
 import type { Change, ChangeResult } from '@/domain/sync/protocol';
@@ -41,6 +42,20 @@ async function send(session: BackendSession, changes: Change[]): Promise<ChangeR
   }
 }
 
+/** A wrong clock, or a month away, must not take a record past Recently deleted unseen. */
+async function renewOverdueDeletions(
+  { records }: SyncHost,
+  changes: Change[],
+  now: number,
+): Promise<boolean> {
+  const overdue = changes.filter((change) => isDueForRemoval(change, now));
+  if (overdue.length === 0) return false;
+  await records.update(overdue, (local) =>
+    local && isDueForRemoval(local, now) ? { ...local, deletedAt: toInstant(now) } : local,
+  );
+  return true;
+}
+
 export async function push(
   host: SyncHost,
   contact: Contact,
@@ -49,6 +64,7 @@ export async function push(
   if (!contact.established || waiting.length === 0) return 'idle';
   const { signal } = contact.pushes;
   const changes = batchOf(waiting);
+  if (await renewOverdueDeletions(host, changes, contact.serverNow)) return 'again';
   const results = await unlessAbandoned(signal, async () => send(await host.session(), changes));
   if (!results) return 'again';
 

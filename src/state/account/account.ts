@@ -31,7 +31,7 @@ export async function openAccount(core: Core): Promise<Account> {
   /** With sync on, the engine tidies once it has caught up and knows the time. */
   async function syncOrTidy(): Promise<void> {
     if (connection.engine()) return;
-    await removeExpired(core);
+    await removeExpired(core, core.edits.correctedNow());
     // After any sync, a photo here may belong to a replaced version that has yet to arrive.
     if (!saved.getState().user) await core.photoLibrary.sweep();
   }

@@ -2,7 +2,7 @@
 // status that screens watch.
 import { dequal } from 'dequal/lite';
 import { createStore } from 'zustand/vanilla';
-import { toInstant, type Instant } from '@/domain/days';
+import type { Instant } from '@/domain/days';
 import { correctedOffset } from '@/domain/sync/stamps';
 import { apiProblem, failedWith, type BackendSession } from '@/services/backend/backend';
 import { startSyncEngine, type SyncEngine } from '@/services/sync/engine';
@@ -27,7 +27,7 @@ export interface Connection {
 }
 
 export function createConnection(core: Core, saved: Stored<SavedAccount>): Connection {
-  const { services, settings, records, photos, edits } = core;
+  const { services, settings, records, photos } = core;
   const status = createStore(() => statusOf(saved.getState(), settings.getState().journals));
   let token: string | null = null;
   let running: SyncEngine | undefined;
@@ -69,20 +69,20 @@ export function createConnection(core: Core, saved: Stored<SavedAccount>): Conne
     session,
     journals: () => settings.getState().journals,
     cursor: () => saved.getState().cursor,
-    async beforePage(couples, clock) {
+    async beforePage(page, clock) {
       await settings.update(({ clockOffsetMs }) => ({
         clockOffsetMs: correctedOffset(clockOffsetMs, clock),
       }));
-      await followEveryCouple(core, saved, couples, await session());
+      await followEveryCouple(core, saved, page, await session());
     },
-    async afterPage(cursor, hasMore) {
+    async afterPage({ cursor, hasMore, serverTime }) {
       await enterHeldMode(core, hasMore);
       if (hasMore) return saved.update({ cursor });
       const isNews = !syncedAt || cursor !== saved.getState().cursor;
-      syncedAt = toInstant(edits.correctedNow());
+      syncedAt = serverTime;
       await saved.update({ cursor, isFetching: false, ...(isNews && { lastSyncedAt: syncedAt }) });
     },
-    sweep: () => removeExpired(core).then(core.photoLibrary.sweep),
+    tidy: (now) => removeExpired(core, now).then(core.photoLibrary.sweep),
     onProgress: publish,
   };
 

@@ -5,12 +5,13 @@ import { PROFILE_ID } from '@/domain/records/kinds';
 import { refused } from '@/domain/sync/checkChange';
 import { API_ERRORS } from '@/domain/sync/errors';
 import { afterPush } from '@/domain/sync/local';
-import type { Couple } from '@/domain/sync/protocol';
+import type { Couple, PullReply } from '@/domain/sync/protocol';
 import { withCouples, withEveryCouple } from '@/domain/sync/standing';
 import type { BackendSession } from '@/services/backend/backend';
 import { canBeBroughtIn } from '../bringIn';
 import type { Core } from '../core';
 import type { Stored } from '../stored';
+import { followRemovals } from './removal';
 import type { SavedAccount } from './saved';
 
 /** They stay on this phone, and the user is told that the partner never got them. */
@@ -58,9 +59,11 @@ export function followCouple(
 export async function followEveryCouple(
   core: Core,
   saved: Stored<SavedAccount>,
-  couples: Couple[],
+  page: PullReply,
   session: BackendSession,
 ): Promise<void> {
+  const { couples } = page;
+  await followRemovals(core, saved, page);
   await follow(core, saved, couples, withEveryCouple);
   // A restored server may have forgotten an unlink.
   for (const { id, linkState } of core.settings.getState().journals) {

@@ -5,6 +5,7 @@ import { failedWith } from '@/services/backend/backend';
 import { bringIn } from '../bringIn';
 import type { Core } from '../core';
 import type { Connection } from './connection';
+import { closeQuestionOn, removeFromDevice } from './removal';
 import { photosOnServer } from './unsynced';
 
 /** Past journals are those of `settings.journals` with a `closedAt`. */
@@ -31,25 +32,8 @@ async function isLendingPhotos(core: Core, journalId: string): Promise<boolean> 
 }
 
 export function pastJournalActions(core: Core, connection: Connection): PastJournalActions {
-  const { settings, records, photoLibrary, visiting } = core;
+  const { settings, records } = core;
   const { saved, call, whileStopped } = connection;
-
-  const closeQuestionOn = (journalId: string) =>
-    saved.update(({ question }) => (question?.journalId === journalId ? { question: null } : {}));
-
-  async function removeFromDevice(journalId: string): Promise<void> {
-    const all = await records.all(journalId);
-    const remove = (going: typeof all) => records.update(going, () => undefined);
-    // Its names go last, so that a removal that was cut short can be seen and finished.
-    await remove(all.filter(({ kind }) => kind !== 'couple'));
-    await closeQuestionOn(journalId);
-    if (visiting.getState().journalId === journalId) visiting.setState({ journalId: null });
-    await settings.update(({ journals }) => ({
-      journals: journals.filter(({ id }) => id !== journalId),
-    }));
-    await remove(all);
-    await photoLibrary.release(all.flatMap(photoIdsOf));
-  }
 
   return {
     async bringInJournal(journalId) {
@@ -61,7 +45,7 @@ export function pastJournalActions(core: Core, connection: Connection): PastJour
         journalId: open.id,
         seats,
       });
-      await closeQuestionOn(journalId);
+      await closeQuestionOn(saved, journalId);
       return added;
     },
     keepAsPastJournal: () => saved.update({ question: null }),
@@ -79,7 +63,7 @@ export function pastJournalActions(core: Core, connection: Connection): PastJour
             if (!failedWith(error, 'not_found', 'account_deleted')) throw error;
           });
         }
-        await removeFromDevice(journalId);
+        await removeFromDevice(core, saved, journalId);
       });
     },
   };

@@ -1,6 +1,6 @@
-import type { DataOf } from '@/domain/records/kinds';
 import { photoIdsOf, type RecordRef } from '@/domain/records/record';
 import { afterDismissal, afterRetry, showsRefusedEdit } from '@/domain/sync/local';
+import { sizesOnServer } from '@/services/sync/photoLedger';
 import type { Core } from '../core';
 import type { Connection } from './connection';
 
@@ -31,10 +31,9 @@ export async function countUnsynced(core: Core, journalId?: string): Promise<Uns
   const { records, photos } = core;
   const [all, here] = await Promise.all([records.all(journalId), photos.list()]);
   const onlyHere = all.flatMap((record) =>
-    photoIdsOf(record).filter((id) => {
-      const held = records.collection(record.journalId, 'photo').get(id)?.data;
-      return here.full.has(id) && !(held as DataOf<'photo'> | undefined)?.full;
-    }),
+    photoIdsOf(record).filter(
+      (id) => here.full.has(id) && !sizesOnServer(records, record.journalId, id).full,
+    ),
   );
   return {
     edits: all.filter(({ pending, refusal, data }) => refusal || (pending && data)).length,

@@ -1,0 +1,50 @@
+import { PERSONAL } from '@/domain/journals';
+import { bringBack, listRecentlyDeleted, removeForGood } from '@/state/recentlyDeleted';
+import { answerData, memoryData } from '../backend/phones';
+
+// Few of each, so that edits cross often.
+const IDS = ['a', 'b', 'c'];
+const GAME_DAYS = ['2026-05-01', '2026-05-02', '2026-05-03'];
+
+/** What someone can do on a phone. Each goes through the calls that the screens make. */
+export function userActions({ dice, witness, journalId }) {
+  let saves = 0;
+  const anyRecord = () =>
+    dice.below(5) === 0
+      ? { journalId: PERSONAL, kind: 'person', id: IDS[0] }
+      : { journalId, kind: 'memory', id: dice.pick(IDS) };
+  const anyDeleted = async (app) =>
+    dice.pick(await listRecentlyDeleted(app, anyRecord().journalId));
+
+  async function save(phone, ref, changes) {
+    await phone.app.edits.save(
+      ref,
+      changes,
+      { memory: memoryData(), person: { name: 'Kim' } }[ref.kind],
+    );
+    witness.noteSave(phone, changes);
+  }
+
+  return {
+    write(phone) {
+      const ref = anyRecord();
+      return save(phone, ref, { [ref.kind === 'memory' ? 'note' : 'notes']: `note ${++saves}` });
+    },
+    async addPhoto(phone) {
+      const [ref, picture] = [anyRecord(), `picture ${++saves}`];
+      const id = await phone.app.photoLibrary.add(picture);
+      witness.notePhoto(id, picture);
+      const earlier = (await phone.dataOf(ref))?.photoIds ?? [];
+      await save(phone, ref, { photoIds: [...earlier.slice(-1), id] });
+    },
+    answer(phone) {
+      const date = dice.pick(GAME_DAYS);
+      const data = answerData(date, phone.seat, `${phone.seat} on ${date} (${++saves})`);
+      return save(phone, { journalId, kind: 'gameAnswer', id: `${date}:${phone.seat}` }, data);
+    },
+    remove: ({ app }) => app.edits.remove([anyRecord()]),
+    bringBack: ({ app }) => anyDeleted(app).then((item) => item && bringBack(app, item.ref)),
+    removeForGood: ({ app }) =>
+      anyDeleted(app).then((item) => item && removeForGood(app, [item.ref])),
+  };
+}

@@ -1,0 +1,1 @@
+export { PastJournals as default } from '@/components/journals/PastJournals';

@@ -1,0 +1,85 @@
+import { useState, type ReactNode } from 'react';
+import { useApp } from '@/state/hooks';
+import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
+import { Figures } from '@/ui/Figures';
+import { Column, Row } from '@/ui/layout';
+import { Notice } from '@/ui/Notice';
+import { ProgressBar } from '@/ui/Progress';
+import { Text } from '@/ui/Text';
+import { IconTile } from '@/ui/tiles';
+import { useAttempt } from '@/ui/useAttempt';
+import { useAccount } from './useAccount';
+import { useFetched } from './useFetched';
+import { PHASE_LOOKS, unsyncedInWords, useMomentInWords } from './words';
+
+export function SyncSummary(): ReactNode {
+  const { message, icon, tone } = PHASE_LOOKS[useAccount('phase')];
+  const lastSyncedAt = useAccount('lastSyncedAt');
+  const isRunning = useAccount('linkBlocker') === null;
+  const inWords = useMomentInWords();
+  return (
+    <Card hero gap="lg">
+      <Row>
+        <IconTile icon={icon} tone={tone} />
+        <Column fill gap="xxs">
+          <Text role="heading" aria-level={2} variant="heading">
+            {message}
+          </Text>
+          <Text variant="caption" soft>
+            {lastSyncedAt
+              ? `Last synced ${inWords(lastSyncedAt)}`
+              : 'Your journal is on this phone only'}
+          </Text>
+        </Column>
+      </Row>
+      {isRunning ? <Traffic /> : lastSyncedAt !== null && <Backlog />}
+    </Card>
+  );
+}
+
+function Traffic(): ReactNode {
+  const { account } = useApp();
+  const { run, busy } = useAttempt();
+  const waiting = useAccount('waiting');
+  const problem = useAccount('problem');
+  const { toUpload, toDownload } = useAccount('photos');
+  const figure = (value: number, noun: string, state: string) => ({
+    value,
+    label: `${value === 1 ? noun : `${noun}s`}\n${state}`,
+  });
+  return (
+    <>
+      <Figures
+        items={[
+          figure(waiting, 'change', 'waiting'),
+          figure(toUpload, 'photo', 'to send'),
+          figure(toDownload, 'photo', 'to fetch'),
+        ]}
+      />
+      {toUpload + toDownload > 0 && <PhotoProgress left={toUpload + toDownload} />}
+      {problem ? <Notice tone="cream" message={problem} /> : null}
+      <Button
+        label="Sync now"
+        icon="sync-outline"
+        variant="secondary"
+        compact
+        busy={busy}
+        onPress={() => run(account.syncNow)}
+      />
+    </>
+  );
+}
+
+function PhotoProgress({ left }: { left: number }): ReactNode {
+  const [most, setMost] = useState(left);
+  if (left > most) setMost(left);
+  return <ProgressBar label="Photos" done={most - left} total={most} />;
+}
+
+/** What has piled up while sync isn't running. */
+function Backlog(): ReactNode {
+  const { value } = useFetched(useApp().account.countUnsynced);
+  const unsynced = value && unsyncedInWords(value);
+  return unsynced ? <Notice tone="cream" message={`${unsynced} waiting on this phone`} /> : null;
+}

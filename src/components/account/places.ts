@@ -1,0 +1,11 @@
+import { router } from 'expo-router';
+import type { Action } from '@/ui/Button';
+
+export const openSignIn = (): void => router.navigate('/sign-in');
+export const openExport = (): void => router.navigate('/settings/backup');
+
+export const START_NEW_JOURNAL: Action = {
+  label: 'Start a new journal',
+  icon: 'add',
+  onPress: () => router.navigate('/start-couple'),
+};

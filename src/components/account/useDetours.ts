@@ -1,0 +1,30 @@
+// The two times that the account opens a screen by itself.
+import { router, usePathname } from 'expo-router';
+import { useEffect, useRef } from 'react';
+import { openSignIn } from './places';
+import { useAccount } from './useAccount';
+
+/** Goes back to an invite whose sign-in was cut short, or ended in a change of account. */
+export function useHeldInvite(): void {
+  const heldAtLaunch = useRef(useAccount('heldInvite'));
+  const path = usePathname();
+  useEffect(() => {
+    // The start route has yet to choose the first screen.
+    if (path === '/') return;
+    const code = heldAtLaunch.current;
+    heldAtLaunch.current = null;
+    if (code && !path.startsWith('/invite/')) router.navigate(`/invite/${code}`);
+  }, [path]);
+}
+
+/** Opens sign-in once when the session ends, but not over an editor. The banner then takes over. */
+export function useReturnToSignIn(): void {
+  const isSignedOut = useAccount('phase') === 'signedOut';
+  const hasBeenTold = useRef(isSignedOut);
+  const path = usePathname();
+  useEffect(() => {
+    if (path === '/' || path.endsWith('/edit')) return;
+    if (isSignedOut && !hasBeenTold.current) openSignIn();
+    hasBeenTold.current = isSignedOut;
+  }, [isSignedOut, path]);
+}

@@ -1,0 +1,43 @@
+import { daysBetween, localDay, localTime, type Instant } from '@/domain/days';
+import { countdown } from '@/domain/formats';
+import { API_ERRORS } from '@/domain/sync/errors';
+import { counted } from '@/domain/text';
+import type { SyncPhase } from '@/state/account/status';
+import type { Unsynced } from '@/state/account/unsynced';
+import { useApp, useToday } from '@/state/hooks';
+import type { Tone } from '@/theme/tokens';
+import type { IconName } from '@/ui/Icon';
+
+export const SIGN_IN_MESSAGE = API_ERRORS.signed_out[1];
+
+export const PHASE_LOOKS: Record<SyncPhase, { message: string; icon: IconName; tone: Tone }> = {
+  off: { message: 'Sync is off', icon: 'phone-portrait-outline', tone: 'sky' },
+  signedOut: { message: SIGN_IN_MESSAGE, icon: 'person-circle-outline', tone: 'cream' },
+  accountDeleted: {
+    message: API_ERRORS.account_deleted[1],
+    icon: 'alert-circle-outline',
+    tone: 'blush',
+  },
+  offline: { message: 'Offline — changes will sync', icon: 'cloud-offline-outline', tone: 'sky' },
+  syncing: { message: 'Syncing…', icon: 'sync-outline', tone: 'lilac' },
+  synced: { message: 'Up to date', icon: 'cloud-done-outline', tone: 'sage' },
+};
+
+/** "3 changes and 1 photo", or nothing. */
+export function unsyncedInWords({ edits, photos }: Unsynced): string {
+  return [edits > 0 && counted(edits, 'change'), photos > 0 && counted(photos, 'photo')]
+    .filter(Boolean)
+    .join(' and ');
+}
+
+/** Gives a function that words a moment: "today at 19:30", or with its date when further off. */
+export function useMomentInWords(): (moment: Instant) => string {
+  const { formats } = useApp();
+  const today = useToday();
+  return (moment) => {
+    const daysAway = daysBetween(today, localDay(moment));
+    return Math.abs(daysAway) > 1
+      ? formats.moment(moment)
+      : `${countdown(daysAway)} at ${formats.time(localTime(moment))}`;
+  };
+}

@@ -1,0 +1,105 @@
+import { router, useNavigation } from 'expo-router';
+import { useEffect, useState, type ReactNode } from 'react';
+import { groupedCode } from '@/domain/invites';
+import { inviteCode } from '@/domain/sync/protocol';
+import { failedWith } from '@/services/backend/backend';
+import { useApp } from '@/state/hooks';
+import { Button, type Action } from '@/ui/Button';
+import { EmptyState } from '@/ui/EmptyState';
+import { useGoHome } from '@/ui/navigation';
+import { Notice } from '@/ui/Notice';
+import { Screen } from '@/ui/Screen';
+import { useAttempt } from '@/ui/useAttempt';
+import { usePlace } from '../shell/usePlace';
+import { LinkButton } from './LinkButton';
+import { useLink } from './useLink';
+
+const ANOTHER_CODE = { label: 'Enter another code', onPress: () => router.dismissTo('/join') };
+
+/** Where an invite's link or typed code leads. Nothing is joined without a tap here. */
+export function Invitation({ code: given }: { code: string }): ReactNode {
+  const { data: code } = inviteCode.safeParse(given);
+  return code ? (
+    <Question key={code} code={code} />
+  ) : (
+    <DeadEnd
+      title="That link is incomplete"
+      message="Ask your partner to send it again, or type the code that came with it."
+      action={ANOTHER_CODE}
+    />
+  );
+}
+
+/** Keeps the code for as long as the screen is open, since sign-in means leaving for the mail app. */
+function useHold(code: string): void {
+  const { account } = useApp();
+  const navigation = useNavigation();
+  useEffect(() => {
+    // If it can't be kept, the link still works.
+    const hold = (held: string | null) => void account.holdInvite(held).catch(() => undefined);
+    if (!account.status.getState().isSignedIn) hold(code);
+    return navigation.addListener('beforeRemove', () => hold(null));
+  }, [account, navigation, code]);
+}
+
+function Question({ code }: { code: string }): ReactNode {
+  const { account, services } = useApp();
+  const { run, busy } = useAttempt();
+  const goHome = useGoHome();
+  const link = useLink();
+  const [refusal, setRefusal] = useState<string>();
+  useHold(code);
+
+  async function join(): Promise<void> {
+    try {
+      await account.join(code);
+      services.system.haptic('success');
+      goHome();
+    } catch (error) {
+      if (!failedWith(error, 'invite_invalid', 'own_invite', 'already_linked')) throw error;
+      setRefusal(error.message);
+    }
+  }
+
+  if (link?.linkState === 'linked' && !busy) {
+    return (
+      <DeadEnd
+        title={`You're linked with ${link.partner}`}
+        message="To join someone else's journal, unlink in Settings first."
+      />
+    );
+  }
+  if (refusal) {
+    return <DeadEnd title="That invite didn't work" message={refusal} action={ANOTHER_CODE} />;
+  }
+
+  const footer = (
+    <>
+      <LinkButton label="Join" busy={busy} onPress={() => run(join)} />
+      <Button label="Not now" variant="quiet" disabled={busy} onPress={goHome} />
+    </>
+  );
+  return (
+    <Screen overline="Invite" title={groupedCode(code)} gap="none" centered footer={footer}>
+      <EmptyState
+        icon="heart-outline"
+        tone="blush"
+        title="Join your partner's journal?"
+        message="You'll both see and add to it, and their plan covers you. Join only if you know who sent this."
+      />
+      {link && link.linkState !== 'linked' && (
+        <Notice message="The journal you have now becomes a past one. Nothing in it is shared unless you say so." />
+      )}
+    </Screen>
+  );
+}
+
+function DeadEnd(words: { title: string; message: string; action?: Action }): ReactNode {
+  const label = usePlace() === 'welcome' ? 'Back to set-up' : 'Back to my journal';
+  const footer = <Button label={label} variant="secondary" onPress={useGoHome()} />;
+  return (
+    <Screen title="Invite" centered footer={footer}>
+      <EmptyState icon="ticket-outline" tone="cream" {...words} />
+    </Screen>
+  );
+}

@@ -1,0 +1,4 @@
+import { RoundDetail } from '@/components/game/RoundDetail';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(RoundDetail);

@@ -1,0 +1,63 @@
+import { useMemo, type ReactNode } from 'react';
+import { playedRounds, scoreOf, streakOf, turnsToTake } from '@/domain/game/history';
+import { membershipIn } from '@/domain/sync/standing';
+import { counted } from '@/domain/text';
+import { useApp, useToday } from '@/state/hooks';
+import { useJournal } from '@/state/journalHooks';
+import { useEntries } from '@/state/recordHooks';
+import { ListScreen, titled } from '@/ui/ListScreen';
+import { withMonths } from '../records/withMonths';
+import { RoundCard } from './RoundCard';
+import { RoundRow } from './RoundRow';
+import { Scoreboard } from './Scoreboard';
+import { useRound } from './useRound';
+
+// The list's two cards. Every other item's id is the date of a round.
+const TODAY = { id: 'today' };
+const SCORE = { id: 'score' };
+
+export function GameScreen(): ReactNode {
+  const { formats } = useApp();
+  const journal = useJournal();
+  const today = useToday();
+  const { round, loading } = useRound();
+  const answers = useEntries(journal.id, 'gameAnswer').entries;
+  const marks = useEntries(journal.id, 'gameMark').entries;
+  const rounds = useMemo(() => playedRounds(answers), [answers]);
+  const score = useMemo(() => scoreOf(marks), [marks]);
+  const streak = useMemo(() => streakOf(rounds, today), [rounds, today]);
+  const hasScore = marks.length > 0;
+
+  const items = useMemo(() => {
+    const { readOnly } = journal;
+    const turns = readOnly ? [] : turnsToTake(rounds, membershipIn(journal), today);
+    const past = rounds.filter((one) => (readOnly || one.id !== today) && !turns.includes(one));
+    return [
+      ...(readOnly ? [] : [TODAY]),
+      ...titled('Still open', turns),
+      ...titled('So far', hasScore ? [SCORE] : []),
+      ...withMonths(past, ({ id }) => id, formats),
+    ];
+  }, [journal, rounds, today, hasScore, formats]);
+
+  const matches = counted(score.owner.right + score.partner.right, 'match', 'matches');
+  return (
+    <ListScreen
+      overline={hasScore ? matches : 'A question a day'}
+      title="Game"
+      loading={loading}
+      items={round ? items : []}
+      renderItem={(item) => {
+        if (item === TODAY) return round && <RoundCard key={today} round={round} />;
+        if (item === SCORE) return <Scoreboard score={score} streak={streak} />;
+        return <RoundRow date={item.id} />;
+      }}
+      empty={{
+        icon: 'chatbubbles-outline',
+        tone: 'lilac',
+        title: 'No rounds here',
+        message: 'None were played in this journal.',
+      }}
+    />
+  );
+}

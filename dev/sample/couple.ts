@@ -1,6 +1,7 @@
 import { localMoment, plusDays, plusYears, toInstant, type Day } from '@/domain/days';
 import { SEATS } from '@/domain/journals';
 import type { Scene } from './pictures';
+import { roundRecords } from './rounds';
 import type { Seed, SeedRecord } from './seed';
 
 /** A made-up couple's journal, dated from today so that every card has something to show. */
@@ -75,6 +76,23 @@ export function sampleCouple(today: Day): Seed {
       wish('See the northern lights', 'place'),
       wish('Learn one dance properly', 'activity'),
       wish('Ride in a hot-air balloon', 'activity', at(-128, '09:00')),
+      ...roundRecords(day(-1), 'q005', [
+        { answer: 'Cereal, standing up', guess: 'Cheese', matched: true },
+        { answer: 'Cheese and crackers', guess: 'A bowl of cereal', matched: true },
+      ]),
+      ...roundRecords(day(-2), 'q135', [
+        { answer: 'Second Wind', guess: 'Something with a pun', matched: false },
+        { answer: 'Buoy Oh Buoy', guess: 'Sam, obviously', matched: true },
+      ]),
+      ...roundRecords(day(-3), 'q061', [
+        { answer: 'That laugh, from two tables away', guess: 'My eyes', matched: true },
+        { answer: 'The enormous yellow raincoat', guess: 'How loud I am', matched: false },
+      ]),
+      ...roundRecords(day(-4), 'q082', [
+        { answer: 'Running shoes', guess: 'The travel iron', matched: true },
+        { answer: 'A third book', guess: 'Running shoes', matched: false },
+      ]),
+      ...roundRecords(day(-5), 'q041', [{ answer: 'A lighthouse keeper', guess: 'A vet' }]),
       trip(
         -136,
         -127,

@@ -10,6 +10,7 @@ import {
 } from './days';
 import * as field from './records/fields';
 import type { DataOf } from './records/kinds';
+import { compareText } from './text';
 
 /** Titles reach the calendar and the widgets, so this one names nobody. */
 export const UNTITLED_PLAN = 'A date';
@@ -19,7 +20,8 @@ export const PLAN_LENGTH_MS = 120 * MINUTE_MS;
 type Timing = Pick<DataOf<'plan'>, 'startsAt' | 'status'>;
 
 /** `passed` is a plan whose time has come, with no word yet on whether it happened. */
-export type PlanStage = 'upcoming' | 'passed' | 'done' | 'cancelled';
+export const PLAN_STAGES = ['upcoming', 'passed', 'done', 'cancelled'] as const;
+export type PlanStage = (typeof PLAN_STAGES)[number];
 
 export function stageOf({ status, startsAt }: Timing, now: Instant): PlanStage {
   if (status !== 'planned') return status;
@@ -35,6 +37,16 @@ export function plansByStage<Plan extends { data: Timing }>(
   for (const plan of plans) stages[stageOf(plan.data, now)].push(plan);
   stages.upcoming.reverse();
   return stages;
+}
+
+/** What is left to do, by category, and what is done, latest first. */
+export function splitBucketList<Item extends { data: DataOf<'bucketItem'> }>(
+  items: readonly Item[],
+): Record<'place' | 'activity' | 'done', Item[]> {
+  const lists = { place: [] as Item[], activity: [] as Item[], done: [] as Item[] };
+  for (const item of items) lists[item.data.done ? 'done' : item.data.kind].push(item);
+  lists.done.sort((a, b) => compareText(b.data.doneAt ?? '', a.data.doneAt ?? ''));
+  return lists;
 }
 
 export interface WallTime {

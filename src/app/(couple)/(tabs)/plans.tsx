@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/Screen';
-
-export default function PlansRoute(): ReactNode {
-  return <Screen title="Plans">{null}</Screen>;
-}
+export { CouplePlans as default } from '@/components/plans/CouplePlans';

@@ -1,0 +1,4 @@
+import { BucketItemEditor } from '@/components/plans/BucketItemEditor';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(BucketItemEditor);

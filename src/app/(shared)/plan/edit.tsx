@@ -1,0 +1,4 @@
+import { PlanEditor } from '@/components/plans/PlanEditor';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(PlanEditor);

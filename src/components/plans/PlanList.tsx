@@ -1,0 +1,47 @@
+import { useMemo, type ReactNode } from 'react';
+import { PLAN_STAGES } from '@/domain/plans';
+import { useModeJournal } from '@/state/journalHooks';
+import { ListGroup } from '@/ui/ListRow';
+import { ListScreen, titled } from '@/ui/ListScreen';
+import { addAction, KIND_LOOKS } from '../records/kindLooks';
+import { PlanCard } from './PlanCard';
+import { PlanRow } from './PlanRow';
+import { STAGE_LOOKS } from './stageLooks';
+import { usePlans } from './usePlans';
+
+/** The planned dates of either mode. */
+export function PlanList({ toolbar }: { toolbar?: ReactNode }): ReactNode {
+  const { readOnly } = useModeJournal();
+  const { plans, loading } = usePlans();
+  const items = useMemo(
+    () => PLAN_STAGES.flatMap((stage) => titled(STAGE_LOOKS[stage].label, plans[stage])),
+    [plans],
+  );
+  const ahead = plans.upcoming.length;
+  return (
+    <ListScreen
+      overline={ahead > 0 ? `${ahead.toLocaleString('en')} coming up` : "What's next"}
+      title="Plans"
+      toolbar={toolbar}
+      action={readOnly ? undefined : addAction('plan')}
+      loading={loading}
+      items={items}
+      renderItem={(plan) =>
+        plan === plans.upcoming[0] ? (
+          <PlanCard plan={plan} preview />
+        ) : (
+          <ListGroup>
+            <PlanRow plan={plan} />
+          </ListGroup>
+        )
+      }
+      empty={{
+        ...KIND_LOOKS.plan,
+        title: readOnly ? 'No plans here' : 'Plan your next date',
+        message: readOnly
+          ? 'None were added to this journal.'
+          : 'Pick a day and a place, and enjoy the countdown.',
+      }}
+    />
+  );
+}

@@ -68,7 +68,8 @@ export async function openPlanCalendar(core: Core): Promise<PlanCalendar> {
 
   core.records.subscribe((written) => {
     for (const record of written) {
-      if (record.kind !== 'plan' || standingOf(record) !== 'behind') continue;
+      const isLivePlan = record.kind === 'plan' && core.edits.canEdit(record.journalId);
+      if (!isLivePlan || standingOf(record) !== 'behind') continue;
       // A failure leaves it behind, and the plan's screen then offers to update the calendar.
       write(record).catch(() => undefined);
     }

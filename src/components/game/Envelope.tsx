@@ -12,15 +12,17 @@ interface EnvelopeProps {
   sealed: boolean;
   /** In degrees. */
   tilt: number;
+  large?: boolean;
 }
 
 /** A player's answer: an envelope with a blank card in it, or sealed. */
-export function Envelope({ tone, sealed, tilt }: EnvelopeProps): ReactNode {
+export function Envelope({ tone, sealed, tilt, large }: EnvelopeProps): ReactNode {
   const { tones, floating } = useTheme();
   const { fill, text } = tones[tone];
+  const width = large ? 200 : 112;
   return (
     <View aria-hidden>
-      <Svg width={112} height={100} viewBox="0 0 120 108">
+      <Svg width={width} height={width * 0.9} viewBox="0 0 120 108">
         <G
           transform={`rotate(${tilt} 60 64)`}
           fill={fill}

@@ -1,5 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
-import { playedRounds, scoreOf, streakOf, turnsToTake } from '@/domain/game/history';
+import { daysStillOpen, playedRounds, scoreOf, streakOf } from '@/domain/game/history';
 import { membershipIn } from '@/domain/sync/standing';
 import { counted } from '@/domain/text';
 import { useApp, useToday } from '@/state/hooks';
@@ -10,6 +10,7 @@ import { withMonths } from '../records/withMonths';
 import { RoundCard } from './RoundCard';
 import { RoundRow } from './RoundRow';
 import { Scoreboard } from './Scoreboard';
+import { useDraftedDays } from './useDraftedDays';
 import { useRound } from './useRound';
 
 // The list's two cards. Every other item's id is the date of a round.
@@ -23,6 +24,7 @@ export function GameScreen(): ReactNode {
   const { round, loading } = useRound();
   const answers = useEntries(journal.id, 'gameAnswer').entries;
   const marks = useEntries(journal.id, 'gameMark').entries;
+  const drafted = useDraftedDays();
   const rounds = useMemo(() => playedRounds(answers), [answers]);
   const score = useMemo(() => scoreOf(marks), [marks]);
   const streak = useMemo(() => streakOf(rounds, today), [rounds, today]);
@@ -30,20 +32,23 @@ export function GameScreen(): ReactNode {
 
   const items = useMemo(() => {
     const { readOnly } = journal;
-    const turns = readOnly ? [] : turnsToTake(rounds, membershipIn(journal), today);
-    const past = rounds.filter((one) => (readOnly || one.id !== today) && !turns.includes(one));
+    const open = readOnly ? [] : daysStillOpen(rounds, drafted, membershipIn(journal), today);
+    const past = rounds.filter(({ id }) => (readOnly || id !== today) && !open.includes(id));
     return [
       ...(readOnly ? [] : [TODAY]),
-      ...titled('Still open', turns),
+      ...titled(
+        'Still open',
+        open.map((id) => ({ id })),
+      ),
       ...titled('So far', hasScore ? [SCORE] : []),
       ...withMonths(past, ({ id }) => id, formats),
     ];
-  }, [journal, rounds, today, hasScore, formats]);
+  }, [journal, rounds, drafted, today, hasScore, formats]);
 
   const matches = counted(score.owner.right + score.partner.right, 'match', 'matches');
   return (
     <ListScreen
-      overline={hasScore ? matches : 'A question a day'}
+      overline={rounds.length > 0 ? matches : 'A question a day'}
       title="Game"
       loading={loading}
       items={round ? items : []}

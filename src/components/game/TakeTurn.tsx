@@ -1,17 +1,16 @@
 import { useState, type ReactNode } from 'react';
 import { mayAnswer, type Round } from '@/domain/game/round';
-import { otherSeat, type Seat } from '@/domain/journals';
+import type { Seat } from '@/domain/journals';
 import { gameRecordId } from '@/domain/sync/secrecy';
 import { draftKey } from '@/state/drafts';
 import { useApp, useToday } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
-import { seatTone } from '@/theme/tokens';
 import { EmptyState } from '@/ui/EmptyState';
 import { LoadState } from '@/ui/LoadState';
 import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { AnswerEditor } from './AnswerEditor';
-import { usePlayers } from './usePlayers';
+import { HandOver } from './HandOver';
 import { useRound } from './useRound';
 
 /** Takes the answer of `seat` and then, on a shared phone, the other's. */
@@ -29,7 +28,6 @@ function Turns({ round, first }: { round: Round; first: Seat }): ReactNode {
   const { drafts } = useApp();
   const { id: journalId, readOnly } = useJournal();
   const today = useToday();
-  const players = usePlayers();
   // A draft is as secret as an answer, so it opens only once its writer says they have the phone.
   const [holder, setHolder] = useState(() => {
     const key = draftKey({ journalId, kind: 'gameAnswer', id: gameRecordId(round.date, first) });
@@ -45,27 +43,14 @@ function Turns({ round, first }: { round: Round; first: Seat }): ReactNode {
           icon="mail-open-outline"
           tone="blush"
           title={round.toPlay.length > 0 ? "This round isn't open" : 'The answers are in'}
-          message="Nothing in it can be changed now."
+          message="Its answers can't be changed now."
           action={{ label: 'Back to the round', onPress: goBack }}
         />
       </Screen>
     );
   }
   if (round.onOnePhone && holder !== seat) {
-    const { name } = players[seat];
-    const other = players[otherSeat(seat)];
-    const isSecond = round.sides[other.seat].submitted;
-    return (
-      <Screen centered title={isSecond ? 'Waiting' : ''}>
-        <EmptyState
-          icon="swap-horizontal"
-          tone={seatTone[seat]}
-          title={`Pass the phone to ${name}`}
-          message={`${isSecond ? 'The first answer is sealed' : 'There is a draft here'}. No peeking, ${other.name}.`}
-          action={{ label: `I'm ${name}`, onPress: () => setHolder(seat) }}
-        />
-      </Screen>
-    );
+    return <HandOver round={round} to={seat} onTaken={() => setHolder(seat)} />;
   }
   return (
     <AnswerEditor

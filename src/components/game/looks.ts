@@ -27,7 +27,8 @@ export const CATEGORY_LOOKS: Record<Category, Look> = {
 export function standingLook(round: Round, readOnly: boolean): Look {
   if (round.state !== 'revealed') {
     if (readOnly) return { label: 'Unfinished', icon: 'lock-closed-outline', tone: 'neutral' };
-    return round.toPlay.length > 0
+    const isMine = round.onOnePhone ? round.state === 'open' : round.toPlay.length > 0;
+    return isMine
       ? { label: 'Your turn', icon: 'create-outline', tone: 'blush' }
       : { label: 'Waiting', icon: 'hourglass-outline', tone: 'sky' };
   }
@@ -43,8 +44,8 @@ export function standingLook(round: Round, readOnly: boolean): Look {
 
 export function verdictLook(matched: boolean | undefined): Look {
   if (matched === undefined)
-    return { label: 'Not marked', icon: 'ellipse-outline', tone: 'neutral' };
+    return { label: 'Not marked', icon: 'hourglass-outline', tone: 'neutral' };
   return matched
-    ? { label: 'Match', icon: 'heart', tone: 'sage' }
+    ? { label: 'Match', icon: 'heart-outline', tone: 'sage' }
     : { label: 'Not quite', icon: 'bulb-outline', tone: 'sky' };
 }

@@ -4,7 +4,7 @@ import type { DataOf } from '../records/kinds';
 import { gameRecordId, holdsSeatOf, type Membership } from '../sync/secrecy';
 
 /** More would push the past rounds out of reach. Older ones stay answerable among those. */
-const TURNS_IN_VIEW = 3;
+const OPEN_DAYS_IN_VIEW = 3;
 
 /** A round that somebody has played. */
 export interface PlayedRound {
@@ -25,15 +25,19 @@ export function playedRounds(answers: readonly { data: DataOf<'gameAnswer'> }[])
   return rounds;
 }
 
-/** The latest rounds of other days, earlier or later, that wait for an answer from this phone. */
-export function turnsToTake(
+/** The latest days but today, earlier or later, whose rounds wait for an answer from this phone. */
+export function daysStillOpen(
   rounds: readonly PlayedRound[],
+  draftedDays: readonly Day[],
   member: Membership,
   today: Day,
-): PlayedRound[] {
-  const waitsHere = ({ id, missing }: PlayedRound) =>
-    missing && id !== today && holdsSeatOf(gameRecordId(id, missing), member);
-  return rounds.filter(waitsHere).slice(0, TURNS_IN_VIEW);
+): Day[] {
+  const waiting = rounds
+    .filter(({ id, missing }) => missing && holdsSeatOf(gameRecordId(id, missing), member))
+    .map(({ id }) => id);
+  const begun = draftedDays.filter((day) => !rounds.some(({ id }) => id === day));
+  const days = [...new Set([...waiting, ...begun])].filter((day) => day !== today);
+  return days.sort().reverse().slice(0, OPEN_DAYS_IN_VIEW);
 }
 
 /** The days in a row that both have played. Today's round can add to it, but not yet break it. */

@@ -1,26 +1,39 @@
 import { Problem } from '@/domain/problem';
 import { counted } from '@/domain/text';
-import type { PhotoSource } from '@/services/device/camera';
+import type { Camera, PhotoSource } from '@/services/device/camera';
 import { useApp } from '@/state/hooks';
 import { useAttempt } from '@/ui/useAttempt';
 
 interface PhotoImport {
-  pick(source: PhotoSource): Promise<unknown>;
+  /** Gives false if anything went wrong, which the user has then been told. */
+  pick(source: PhotoSource): Promise<boolean>;
   /** Takes in pictures that were picked some other way. */
   take(uris: string[]): Promise<unknown>;
   busy: boolean;
 }
 
-/** Stores up to `room` pictures, handing over each id as it is ready. One bad file stops no other. */
+interface PhotoKeeper extends Pick<Camera, 'pick'> {
+  keep(uri: string): Promise<unknown>;
+}
+
+/** Stores up to `room` pictures in the journal, handing over each id as it is ready. */
 export function usePhotoImport(room: number, onAdded: (id: string) => unknown): PhotoImport {
   const { services, photoLibrary } = useApp();
+  return usePhotoIntake(room, {
+    pick: (source, limit) => services.camera.pick(source, limit),
+    keep: async (uri) => onAdded(await photoLibrary.add(uri)),
+  });
+}
+
+/** Has up to `room` pictures kept, one at a time. One bad file stops no other. */
+export function usePhotoIntake(room: number, { pick, keep }: PhotoKeeper): PhotoImport {
   const { run, busy } = useAttempt();
 
   async function store(uris: string[]): Promise<void> {
     let unreadable = 0;
     for (const uri of uris.slice(0, room)) {
       try {
-        await onAdded(await photoLibrary.add(uri));
+        await keep(uri);
       } catch (error) {
         if (error instanceof Problem) throw error;
         unreadable++;
@@ -36,7 +49,7 @@ export function usePhotoImport(room: number, onAdded: (id: string) => unknown): 
   }
 
   return {
-    pick: (source) => run(async () => store(await services.camera.pick(source, room))),
+    pick: (source) => run(async () => store(await pick(source, room))),
     take: (uris) => run(() => store(uris)),
     busy,
   };

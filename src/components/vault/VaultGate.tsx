@@ -8,7 +8,7 @@ import { goBack } from '@/ui/navigation';
 import { Curtain } from '../lock/Curtain';
 import { VAULT_LOOK } from '../lock/Emblem';
 import { PinCheck } from '../lock/PinCheck';
-import { PinSetup } from '../lock/PinSetup';
+import { FirstVaultPin } from './FirstVaultPin';
 
 interface VaultGateProps {
   onBack?: () => unknown;
@@ -36,7 +36,7 @@ export function VaultGate({ onBack = goBack, children }: VaultGateProps): ReactN
 
   const check =
     pinLength === null ? (
-      <PinSetup look={VAULT_LOOK} title="Choose a vault PIN" onDone={open} onBack={onBack} />
+      <FirstVaultPin onDone={open} onBack={onBack} />
     ) : (
       <PinCheck
         look={VAULT_LOOK}

@@ -1,0 +1,1 @@
+export { FirstVaultPin as default } from '@/components/vault/FirstVaultPin';

@@ -1,0 +1,1 @@
+export { AddToVault as default } from '@/components/vault/AddToVault';

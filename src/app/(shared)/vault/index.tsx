@@ -1,0 +1,1 @@
+export { VaultGrid as default } from '@/components/vault/VaultGrid';

@@ -1,0 +1,4 @@
+import { MoveOut } from '@/components/vault/MoveOut';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(MoveOut);

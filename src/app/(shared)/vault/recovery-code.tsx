@@ -1,0 +1,1 @@
+export { RecoveryCode as default } from '@/components/vault/RecoveryCode';

@@ -1,0 +1,62 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+import { useVault } from '@/state/vault/hooks';
+import { ListGroup, ListRow } from '@/ui/ListRow';
+import { Screen } from '@/ui/Screen';
+import { Section } from '@/ui/Section';
+import { VAULT_LOOK } from '../lock/Emblem';
+
+export function Protection(): ReactNode {
+  const { isCodeSaved, wantsCode, isSyncOn } = useVault();
+  return (
+    <Screen overline="Vault" title="How it's protected" gap="sm">
+      <Section title="Encryption">
+        <ListGroup>
+          <ListRow
+            title="Your vault is end-to-end encrypted"
+            detail="Its photos are sealed on this phone, with a key that only your devices hold. Not even Fondays can open them."
+            icon="shield-checkmark-outline"
+            tone="sage"
+          />
+          <ListRow
+            title="The rest of your journal is not"
+            detail="With cloud sync on, your other entries and photos are stored in a form that our server can read."
+            icon="book-outline"
+            tone="cream"
+          />
+        </ListGroup>
+      </Section>
+      <Section title="If you lose this phone">
+        <ListGroup>
+          {!isSyncOn && (
+            <ListRow
+              title="Cloud sync is off"
+              detail="Nothing is uploaded. To keep a copy, turn sync on or include your vault in an export."
+              icon="cloud-offline-outline"
+              tone="sky"
+              onPress={() => router.navigate('/settings/sync')}
+            />
+          )}
+          {wantsCode && (
+            <ListRow
+              {...VAULT_LOOK}
+              title="Enter your recovery code"
+              detail="It opens the photos from your other devices"
+              onPress={() => router.navigate('/vault/enter-code')}
+            />
+          )}
+          {(isCodeSaved || (isSyncOn && !wantsCode)) && (
+            <ListRow
+              {...VAULT_LOOK}
+              title={isCodeSaved ? 'Show recovery code' : 'Save a recovery code'}
+              detail={
+                isCodeSaved ? 'A new device asks for it once' : 'Nothing is uploaded until you do'
+              }
+              onPress={() => router.navigate('/vault/recovery-code')}
+            />
+          )}
+        </ListGroup>
+      </Section>
+    </Screen>
+  );
+}

@@ -2,7 +2,7 @@
 // good, on all of the user's devices, whatever becomes of the vault's copy.
 import { PERSONAL } from '@/domain/journals';
 import type { DataOf } from '@/domain/records/kinds';
-import { photoIdsOf, type LocalRecord } from '@/domain/records/record';
+import { photoIdsOf, type LocalRecord, type Revision } from '@/domain/records/record';
 import type { Core } from '../core';
 import type { Drafts } from '../drafts';
 
@@ -13,12 +13,13 @@ function without<Content extends object>(hidden: Hidden, content: Content): Cont
   return photoIds ? { ...content, photoIds: photoIds.filter((id) => !hidden.has(id)) } : content;
 }
 
-function shows(hidden: Hidden, record: LocalRecord): boolean {
+function shows(hidden: Hidden, record: Revision): boolean {
   return photoIdsOf(record).some((id) => hidden.has(id));
 }
 
-function cleared(hidden: Hidden, record: LocalRecord | undefined): LocalRecord | undefined {
-  if (!record?.data || !shows(hidden, record)) return record;
+/** The record without its hidden photos. */
+export function cleared<R extends Revision>(hidden: Hidden, record: R): R {
+  if (!record.data || !shows(hidden, record)) return record;
   if (record.kind !== 'replaced') return { ...record, data: without(hidden, record.data) };
   const replaced = record.data as DataOf<'replaced'>;
   return { ...record, data: { ...replaced, data: without(hidden, replaced.data) } };
@@ -41,19 +42,19 @@ async function editOut({ edits }: Core, hidden: Hidden, among: LocalRecord[]): P
   const editable = among.filter(
     (record) => shows(hidden, record) && edits.canEdit(record.journalId),
   );
-  await edits.revise(editable, (current) => cleared(hidden, current));
+  await edits.revise(editable, (current) => current && cleared(hidden, current));
 }
 
 /** Changes this device's copies alone, which is all that a past journal allows. */
 async function clearDevice({ records, drafts, photos }: Core, hidden: Hidden): Promise<void> {
   const showing = (await records.all()).filter((record) => shows(hidden, record));
-  await records.update(showing, (current) => cleared(hidden, current));
+  await records.update(showing, (current) => current && cleared(hidden, current));
   await drafts.update((current) => clearedDrafts(hidden, current));
   const { thumb, full } = await photos.list();
   for (const id of hidden) if (thumb.has(id) || full.has(id)) await photos.remove(id);
 }
 
-async function hiddenIds({ records }: Core): Promise<Hidden> {
+export async function hiddenIds({ records }: Core): Promise<Hidden> {
   return new Set((await records.entries(PERSONAL, 'hiddenPhoto')).map(({ id }) => id));
 }
 

@@ -1,15 +1,15 @@
 export const PAGE_STYLE = `
   :root {
     color-scheme: light dark;
-    --text: #211e29; --soft: #211e29c2; --ground: #faf8f6; --card: #ffffffa8; --edge: #fff;
-    --well: #211e290d; --action: #2b2833; --on-action: #fff;
-    --cream: #fbebd0; --blush: #f9d9df; --lilac: #e2d9f7; --sky: #d5e7f7;
+    --text: #211e29; --soft: #211e29c2; --ground: #f3f0f4; --card: #ffffffa8; --edge: #fff;
+    --well: #211e290d; --action: #2c2835; --on-action: #fff;
+    --cream: #fbe5c3; --blush: #f7cbd8; --lilac: #dacef7; --sky: #c4ddf5;
   }
   @media (prefers-color-scheme: dark) {
     :root {
-      --text: #f5f1f8; --soft: #f5f1f8c2; --ground: #16121c; --card: #ffffff12; --edge: #ffffff24;
-      --well: #ffffff12; --action: #f5f1f8; --on-action: #211e29;
-      --cream: #382b20; --blush: #42222f; --lilac: #2e2549; --sky: #1b2c3f;
+      --text: #f6f2fb; --soft: #f6f2fbc2; --ground: #14101b; --card: #ffffff12; --edge: #ffffff24;
+      --well: #ffffff12; --action: #f6f2fb; --on-action: #211e29;
+      --cream: #3a2a20; --blush: #441f35; --lilac: #2b2253; --sky: #152d49;
     }
   }
   * { box-sizing: border-box; margin: 0; }

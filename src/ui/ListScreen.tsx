@@ -6,6 +6,7 @@ import { space } from '@/theme/tokens';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column } from './layout';
 import { LoadState } from './LoadState';
+import { RestWhileHidden } from './RestWhileHidden';
 import { Screen } from './Screen';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { Section } from './Section';
@@ -51,37 +52,42 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
   return (
     <ScreenFrame {...frame}>
       {({ contentContainerStyle, ...scroll }) => (
-        <FlashList
-          ref={list}
-          {...scroll}
-          contentContainerStyle={[contentContainerStyle, { paddingHorizontal: space.xl - GUTTER }]}
-          data={items}
-          numColumns={columns}
-          // A new record at the top should come into view, not push the list down unseen.
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-          getItemType={(item) => typeof item}
-          overrideItemLayout={(layout, item) => {
-            layout.span = typeof item === 'string' ? columns : 1;
-          }}
-          ListHeaderComponent={
-            trouble || lead ? (
-              <Column style={styles.cell}>
-                {trouble}
-                {lead}
-              </Column>
-            ) : null
-          }
-          renderItem={({ item }) =>
-            typeof item === 'string' ? (
-              <View style={styles.title}>
-                <Section title={item} />
-              </View>
-            ) : (
-              <View style={styles.cell}>{renderItem(item)}</View>
-            )
-          }
-        />
+        <RestWhileHidden>
+          <FlashList
+            ref={list}
+            {...scroll}
+            contentContainerStyle={[
+              contentContainerStyle,
+              { paddingHorizontal: space.xl - GUTTER },
+            ]}
+            data={items}
+            numColumns={columns}
+            // A new record at the top should come into view, not push the list down unseen.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+            getItemType={(item) => typeof item}
+            overrideItemLayout={(layout, item) => {
+              layout.span = typeof item === 'string' ? columns : 1;
+            }}
+            ListHeaderComponent={
+              trouble || lead ? (
+                <Column style={styles.cell}>
+                  {trouble}
+                  {lead}
+                </Column>
+              ) : null
+            }
+            renderItem={({ item }) =>
+              typeof item === 'string' ? (
+                <View style={styles.title}>
+                  <Section title={item} />
+                </View>
+              ) : (
+                <View style={styles.cell}>{renderItem(item)}</View>
+              )
+            }
+          />
+        </RestWhileHidden>
       )}
     </ScreenFrame>
   );

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { searchWords } from '@/domain/search';
 import { useSetting } from '@/state/hooks';
 import { useModeJournal } from '@/state/journalHooks';
@@ -17,8 +17,7 @@ export function SearchScreen(): ReactNode {
   const mode = useSetting('mode') ?? 'couple';
   const journal = useModeJournal();
   const [query, setQuery] = useState('');
-  const asked = useDeferredValue(query);
-  const words = useMemo(() => searchWords(asked), [asked]);
+  const words = useMemo(() => searchWords(query), [query]);
   const { results, ...loading } = useSearch(journal.id, words);
   const items = useMemo(
     () =>
@@ -47,7 +46,7 @@ export function SearchScreen(): ReactNode {
         />
       }
       loading={loading}
-      view={asked}
+      view={query}
       items={items}
       renderItem={(entry) => (
         <SearchResult entry={entry} words={words} readOnly={journal.readOnly} />

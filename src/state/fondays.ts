@@ -4,6 +4,7 @@ import { openAccount, type Account } from './account/account';
 import { openCore, type Core } from './core';
 import { openGlance, type GlanceState } from './glance/glance';
 import { openPrivacy, type Privacy } from './lock/privacy';
+import { openPlanCalendar, type PlanCalendar } from './planCalendar';
 import { followEntitlement } from './purchases';
 
 /** One running app. Nothing here is global, so a test can run several side by side. */
@@ -11,6 +12,7 @@ export interface Fondays extends Core {
   account: Account;
   privacy: Privacy;
   glance: GlanceState;
+  planCalendar: PlanCalendar;
   /** Begins the work that runs in the background, once the first screen is up. */
   start(): void;
   /**
@@ -25,9 +27,10 @@ export async function openFondays(
   onReplaced: (next: Promise<Fondays>) => void,
 ): Promise<Fondays> {
   const core = await openCore(services);
-  const [account, privacy] = await Promise.all([
+  const [account, privacy, planCalendar] = await Promise.all([
     openAccount(core),
     openPrivacy(core),
+    openPlanCalendar(core),
     // Home's counter is the first thing drawn.
     ...core.settings.getState().journals.map(({ id }) => core.records.entries(id, 'couple')),
   ]);
@@ -46,6 +49,7 @@ export async function openFondays(
     account,
     privacy,
     glance,
+    planCalendar,
     start() {
       core.onClose(core.clock.run());
       followEntitlement(core);

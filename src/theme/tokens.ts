@@ -19,6 +19,7 @@ export const font = {
 
 export const typeScale = {
   counter: { fontFamily: font.semibold, fontSize: 64, lineHeight: 70, letterSpacing: -2.8 },
+  longCounter: { fontFamily: font.semibold, fontSize: 52, lineHeight: 60, letterSpacing: -2.4 },
   title: { fontFamily: font.semibold, fontSize: 29, lineHeight: 35, letterSpacing: -0.9 },
   figure: { fontFamily: font.semibold, fontSize: 23, lineHeight: 29, letterSpacing: -0.6 },
   heading: { fontFamily: font.semibold, fontSize: 19, lineHeight: 25, letterSpacing: -0.4 },
@@ -49,7 +50,7 @@ export function pastelFor(id: string): Pastel {
 export const seatTone = { owner: 'lilac', partner: 'cream' } as const;
 
 /** Over a photo, in either theme. */
-export const onPhoto = { text: '#FFFFFF', scrim: 'rgba(20,16,27,0.68)', stage: '#0B090F' } as const;
+export const onPhoto = { text: '#FFFFFF', scrim: 'rgba(44,40,53,0.76)', stage: '#000000' } as const;
 
 export interface Theme {
   scheme: 'light' | 'dark';

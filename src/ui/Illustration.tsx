@@ -53,6 +53,8 @@ const useStyles = themedStyles((theme) => ({
     padding: 7,
     paddingBottom: 24,
     borderRadius: radius.field,
+    borderWidth: 1,
+    borderColor: theme.cardEdge,
     backgroundColor: theme.floating,
     boxShadow: theme.shadow.card,
   },

@@ -14,6 +14,7 @@ export interface TextProps extends NativeTextProps {
 // Type that is already large grows less with the system's font size.
 const MAX_SCALE: Partial<Record<keyof typeof typeScale, number>> = {
   counter: 1.1,
+  longCounter: 1.1,
   title: 1.35,
   figure: 1.5,
 };
@@ -41,5 +42,6 @@ const styles = StyleSheet.create({
   ...typeScale,
   base: { flexShrink: 1, maxWidth: '100%' },
   counter: { ...typeScale.counter, fontVariant: ['tabular-nums'] },
+  longCounter: { ...typeScale.longCounter, fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
 });

@@ -37,15 +37,13 @@ export function Counter(): ReactNode {
             people={SEATS.map((seat) => ({ name: nameAt(names, seat), tone: seatTone[seat] }))}
           />
           <Column fill>
-            <Text variant="strong" numberOfLines={3}>
-              {names.join(' & ')}
-            </Text>
+            <Text variant="strong">{names.join(' & ')}</Text>
           </Column>
           {!readOnly && <CoverButton />}
         </Row>
-        <Text variant="counter">
+        <Text variant={days < 10_000 ? 'counter' : 'longCounter'}>
           {days.toLocaleString('en')}
-          <Text variant="title">{days === 1 ? ' day' : ' days'}</Text>
+          <Text variant="figure">{days === 1 ? ' day' : ' days'}</Text>
         </Text>
         <Column gap="xxs">
           {span ? <Text variant="strong">{span}</Text> : null}

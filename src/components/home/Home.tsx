@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useApp, useToday } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
 import { Screen } from '@/ui/Screen';
+import { InvitePrompt } from '../account/summaryRows';
 import { TodaysQuestion } from '../game/TodaysQuestion';
 import { NextPlan } from '../plans/NextPlan';
 import { ComingUp } from '../specialDays/ComingUp';
@@ -19,6 +20,7 @@ export function Home(): ReactNode {
       {!readOnly && <NextPlan />}
       {!readOnly && <TodaysQuestion />}
       <OnThisDay />
+      <InvitePrompt />
     </Screen>
   );
 }

@@ -1,33 +1,18 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useStore } from 'zustand';
-import { useApp } from '@/state/hooks';
 import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { Illustration } from '@/ui/Illustration';
 import { Column, Row } from '@/ui/layout';
 import { ListGroup, ListRow } from '@/ui/ListRow';
-import { Spinner } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { Fetching } from '../account/Fetching';
+import { useAccount } from '../account/useAccount';
 import { MODE_LOOKS, useEnterMode } from './modes';
 
 export function Welcome(): ReactNode {
   const enterMode = useEnterMode();
-  const isFetching = useStore(useApp().account.status, (status) => status.isFetching);
-  if (isFetching) {
-    return (
-      <Screen onBack={false} centered>
-        <EmptyState
-          icon="cloud-download-outline"
-          tone="sky"
-          title="Fetching your journal"
-          message="It opens as soon as it is here."
-        />
-        <Spinner />
-      </Screen>
-    );
-  }
+  if (useAccount('isFetching')) return <Fetching />;
 
   const footer = (
     <Row justify="space-between" wrap gap="none">
@@ -58,6 +43,12 @@ export function Welcome(): ReactNode {
         <Text variant="caption" soft centered>
           You can switch later and keep both.
         </Text>
+        <Button
+          label="Restore a backup"
+          variant="quiet"
+          compact
+          onPress={() => router.navigate('/restore')}
+        />
       </Column>
     </Screen>
   );

@@ -7,6 +7,8 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
+import { PartnerRow, SyncRow } from '../account/summaryRows';
+import { LockRow } from '../lock/LockRow';
 import { MODE_LOOKS, useEnterMode } from '../onboarding/modes';
 import { CoupleRow, ProfileRow, SubscriptionRow } from './summaryRows';
 
@@ -22,15 +24,7 @@ export function SettingsScreen(): ReactNode {
         <Segmented label="Mode" options={MODES} value={mode} onChange={useEnterMode()} />
         <ListGroup>
           {mode === 'couple' ? <CoupleRow /> : <ProfileRow />}
-          {mode === 'couple' && (
-            <ListRow
-              title="Partner link"
-              detail="Share this journal"
-              icon="link-outline"
-              tone="lilac"
-              onPress={open('partner')}
-            />
-          )}
+          {mode === 'couple' && <PartnerRow />}
           {mode === 'couple' && (
             <ListRow
               title="Past journals"
@@ -44,18 +38,12 @@ export function SettingsScreen(): ReactNode {
       <Section title="Account">
         <ListGroup>
           <SubscriptionRow area={mode} />
-          <ListRow
-            title="Cloud sync"
-            detail="Your journal on all your devices"
-            icon="cloud-outline"
-            tone="sky"
-            onPress={open('sync')}
-          />
+          <SyncRow />
         </ListGroup>
       </Section>
       <Section title="Private">
         <ListGroup>
-          <ListRow title="App lock" icon="lock-closed-outline" tone="sage" onPress={open('lock')} />
+          <LockRow />
           <ListRow
             title="Vault"
             icon="key-outline"

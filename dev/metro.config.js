@@ -4,6 +4,7 @@ const production = require('../metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
+config.resolver.assetExts.push('wasm', 'woff2');
 config.transformer.getTransformOptions = production.transformer.getTransformOptions;
 
 module.exports = config;

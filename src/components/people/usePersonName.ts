@@ -1,8 +1,10 @@
 import { PERSONAL } from '@/domain/journals';
 import { useEntry } from '@/state/recordHooks';
 
+export const UNKNOWN_PERSON = 'Unknown person';
+
 /** "Unknown person" once they are deleted. Empty while people load, and without an id. */
 export function usePersonName(id: string | null | undefined): string {
   const { entry, status } = useEntry(PERSONAL, 'person', id);
-  return entry?.data.name ?? (id && status !== 'loading' ? 'Unknown person' : '');
+  return entry?.data.name ?? (id && status !== 'loading' ? UNKNOWN_PERSON : '');
 }

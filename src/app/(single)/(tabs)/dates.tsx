@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/Screen';
-
-export default function DatesRoute(): ReactNode {
-  return <Screen title="Dates">{null}</Screen>;
-}
+export { DateList as default } from '@/components/dates/DateList';

@@ -1,6 +1,1 @@
-import type { ReactNode } from 'react';
-import { Screen } from '@/ui/Screen';
-
-export default function PeopleRoute(): ReactNode {
-  return <Screen title="People">{null}</Screen>;
-}
+export { PeopleList as default } from '@/components/people/PeopleList';

@@ -1,0 +1,4 @@
+import { DateDetail } from '@/components/dates/DateDetail';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(DateDetail);

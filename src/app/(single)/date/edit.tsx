@@ -1,0 +1,4 @@
+import { DateEditor } from '@/components/dates/DateEditor';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(DateEditor);

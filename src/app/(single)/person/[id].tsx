@@ -1,0 +1,4 @@
+import { PersonDetail } from '@/components/people/PersonDetail';
+import { withParams } from '@/ui/navigation';
+
+export default withParams(PersonDetail);

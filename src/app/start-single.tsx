@@ -1,0 +1,1 @@
+export { StartSingle as default } from '@/components/profile/StartSingle';

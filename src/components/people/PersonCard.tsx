@@ -1,0 +1,54 @@
+import { useMemo, type ReactNode } from 'react';
+import type { Entry } from '@/domain/records/record';
+import { ALL_TIME } from '@/domain/stats/range';
+import { figureOf } from '@/domain/stats/recap';
+import { summarise } from '@/domain/stats/summary';
+import { pastelFor } from '@/theme/tokens';
+import { Card } from '@/ui/Card';
+import { Chip } from '@/ui/Chip';
+import { Figures } from '@/ui/Figures';
+import { Column, Divider, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { Avatar } from '@/ui/tiles';
+import { STATUS_LOOKS } from './statuses';
+
+interface PersonCardProps {
+  person: Entry<'person'>;
+  dates: readonly Entry<'dateLog'>[];
+}
+
+export function PersonCard({ person, dates }: PersonCardProps): ReactNode {
+  const { name, metVia, status, notes, photoIds } = person.data;
+  const { places, averageFeeling } = useMemo(() => summarise(dates, ALL_TIME), [dates]);
+  return (
+    <Card hero gap="lg">
+      <Row gap="lg">
+        <Avatar name={name} tone={pastelFor(person.id)} photoId={photoIds[0]} size="large" />
+        <Column fill gap="xs" align="flex-start">
+          <Text role="heading" aria-level={2} variant="figure" selectable>
+            {name}
+          </Text>
+          {metVia ? (
+            <Text variant="caption" soft>
+              Met: {metVia}
+            </Text>
+          ) : null}
+          <Chip {...STATUS_LOOKS[status]} />
+        </Column>
+      </Row>
+      {notes ? <Text selectable>{notes}</Text> : null}
+      {averageFeeling !== undefined && (
+        <>
+          <Divider />
+          <Figures
+            items={[
+              figureOf(dates.length, 'date'),
+              figureOf(places.length, 'place'),
+              { value: averageFeeling.toFixed(1), label: 'feeling' },
+            ]}
+          />
+        </>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,102 @@
+import { useCallback, useState, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { axisTop, labelStep, type MonthCount } from '@/domain/stats/chart';
+import { monthNumber, rangeName, type Range } from '@/domain/stats/range';
+import { counted } from '@/domain/text';
+import { useApp } from '@/state/hooks';
+import { useTheme } from '@/theme/useTheme';
+import { Card } from '@/ui/Card';
+import { Column, Row } from '@/ui/layout';
+import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
+import { Drawing, type Compose } from '../drawing/Drawing';
+import { MonthTable } from './MonthTable';
+import { PLOT } from './plot';
+
+type Months = { months: readonly MonthCount[] };
+
+export function MonthChart({ months, range }: Months & { range: Range }): ReactNode {
+  const [asText, setAsText] = useState(false);
+  const toggle = {
+    label: asText ? 'Show chart' : 'Show as text',
+    onPress: () => setAsText(!asText),
+  };
+  return (
+    <Section title="Dates per month" action={toggle}>
+      <Card padding="lg">
+        {asText ? <MonthTable months={months} /> : <LineChart months={months} range={range} />}
+      </Card>
+    </Section>
+  );
+}
+
+function LineChart({ months, range }: Months & { range: Range }): ReactNode {
+  const { formats } = useApp();
+  const theme = useTheme();
+  const top = axisTop(months);
+  const compose = useCallback<Compose>(
+    ({ artwork, width }) => {
+      const counts = months.map(({ count }) => count);
+      const marked = months.findIndex(({ month }) => month === range);
+      return artwork.lineScene({ counts, top, marked, width, theme });
+    },
+    [months, range, top, theme],
+  );
+  const busiest = months.reduce((most, month) => (month.count >= most.count ? month : most));
+  const peak = `Busiest: ${rangeName(busiest.month, formats)}, ${counted(busiest.count, 'date')}`;
+  return (
+    <Column gap="xs">
+      <AxisLabel text="Dates" />
+      <Row align="flex-start" gap="sm">
+        <Column justify="space-between" align="flex-end" style={styles.plot}>
+          {[top, top / 2, 0].map((count) => (
+            <AxisLabel key={count} text={count.toLocaleString('en')} />
+          ))}
+        </Column>
+        <Column fill gap="none">
+          <Drawing
+            label={`Line chart of dates over ${months.length} months. ${peak}`}
+            compose={compose}
+            style={styles.plot}
+          />
+          <TimeAxis months={months} />
+        </Column>
+      </Row>
+      <Text variant="caption" soft>
+        {peak}
+      </Text>
+    </Column>
+  );
+}
+
+function TimeAxis({ months }: Months): ReactNode {
+  const { formats } = useApp();
+  const step = labelStep(months.length);
+  const ticks = months
+    .map(({ month }, index) => ({ month, share: index / (months.length - 1) }))
+    .filter(({ month }) => monthNumber(month) % step === 0);
+  return (
+    <View style={styles.timeAxis}>
+      {ticks.map(({ month, share }, index) => (
+        <View key={month} style={[styles.tick, { left: `${100 * share}%` }]}>
+          {step < 12 && <AxisLabel text={formats.shortMonth(`${month}-01`)} />}
+          {(index === 0 || month.endsWith('-01')) && <AxisLabel text={month.slice(0, 4)} />}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function AxisLabel({ text }: { text: string }): ReactNode {
+  return (
+    <Text aria-hidden variant="small" soft maxFontSizeMultiplier={1.15}>
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  plot: { height: PLOT.height },
+  timeAxis: { height: 38, marginHorizontal: PLOT.inset },
+  tick: { position: 'absolute', width: 40, marginLeft: -20, alignItems: 'center' },
+});

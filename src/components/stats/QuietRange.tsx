@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { ALL_TIME, rangeName, unitOf, type Range } from '@/domain/stats/range';
+import { useApp } from '@/state/hooks';
+import { EmptyState } from '@/ui/EmptyState';
+import { addAction } from '../records/kindLooks';
+
+/** Stands for the figures of a range that has no dates. */
+export function QuietRange({ range }: { range: Range }): ReactNode {
+  const { formats } = useApp();
+  return range === ALL_TIME ? (
+    <EmptyState
+      icon="analytics-outline"
+      tone="sky"
+      title="Nothing to count yet"
+      message="Log a date, and your places, spending and busiest months will show here."
+      action={addAction('dateLog')}
+    />
+  ) : (
+    <EmptyState
+      icon="moon-outline"
+      tone="sky"
+      title={`A quiet ${unitOf(range)}`}
+      message={`No dates in ${rangeName(range, formats)}. Try another ${unitOf(range)}, or All time.`}
+    />
+  );
+}

@@ -12,6 +12,7 @@ import { ListGroup, ListRow } from '@/ui/ListRow';
 import { useAttempt } from '@/ui/useAttempt';
 import { editorRoute } from '../records/kindLooks';
 import { RecordDetail } from '../records/RecordDetail';
+import { CalendarButton } from './CalendarButton';
 import { PlanCard } from './PlanCard';
 import { useMemoryOffer } from './useMemoryOffer';
 
@@ -53,6 +54,7 @@ function NextSteps({ plan }: { plan: Entry<'plan'> }): ReactNode {
   const completingComesFirst = stage === 'passed' && !isSingle;
   return (
     <>
+      <CalendarButton plan={plan} isUpcoming={stage === 'upcoming'} />
       {completingComesFirst && <Button label="Mark as done" icon="checkmark" onPress={complete} />}
       {stage === 'passed' && isSingle && (
         <Button label="Log this date" icon="wine-outline" onPress={logDate} />

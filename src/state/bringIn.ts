@@ -1,4 +1,4 @@
-// The one way that records get from one journal, or from an export, into another. A copy's id follows
+// The one way that records get from one journal into another. A copy's id follows
 // from its original's, so doing it twice, or on two devices, or again after a kill, adds nothing.
 import { v5 as derivedUuid } from 'uuid';
 import type { Seat } from '@/domain/journals';
@@ -8,15 +8,12 @@ import type { Core } from './core';
 
 const COPIES_NAMESPACE = '7c0f5a3e-92d4-4b61-8f0a-5e3b1d6c9a27';
 
-export type Original = Pick<Revision, 'journalId' | 'kind' | 'id' | 'deletedAt' | 'data'>;
+type Original = Pick<Revision, 'journalId' | 'kind' | 'id' | 'deletedAt' | 'data'>;
 
-export interface Destination {
-  /** The personal journal or the open one. Records that came from it keep their ids. */
+interface Destination {
   journalId: string;
-  /** The seat here for each seat there. Without it, seats stay as they are. */
-  seats?: Record<Seat, Seat>;
-  /** Whether a record that is here but deleted comes back, as it does in a restore. */
-  revivesDeleted?: boolean;
+  /** The seat here for each seat there. */
+  seats: Record<Seat, Seat>;
 }
 
 /** Content only: names and start date, game rounds, the vault and deleted records stay behind. */
@@ -26,11 +23,10 @@ export function canBeBroughtIn({ kind, deletedAt }: Original, journalId: string)
 }
 
 /** The record as it will stand in the destination. Its photos keep their ids, and so their files. */
-export function copyOf(original: Original, { journalId, seats }: Destination): Original {
+function copyOf(original: Original, { journalId, seats }: Destination): Original {
   const { kind, id } = original;
   const data: { authorId?: Seat; originId?: string } = { ...original.data };
-  if (seats && data.authorId) data.authorId = seats[data.authorId];
-  if (original.journalId === journalId) return { journalId, kind, id, deletedAt: null, data };
+  if (data.authorId) data.authorId = seats[data.authorId];
   // A copy of a copy is known by the first original, so that the two never both arrive.
   data.originId ??= id;
   const copyId = derivedUuid(`${journalId}/${data.originId}`, COPIES_NAMESPACE);
@@ -48,7 +44,7 @@ export async function bringIn(
     .map((original) => copyOf(original, destination));
   let added = 0;
   await edits.revise(copies, (current, copy) => {
-    if (current && !(current.deletedAt && destination.revivesDeleted)) return undefined;
+    if (current) return undefined;
     added++;
     return copy;
   });

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { DAY_MS, toInstant } from '@/domain/days';
 import { NO_ENTITLEMENT } from '@/domain/entitlement';
 import { SEALED_SIGNATURE } from '@/domain/photos';
+import { JOURNAL_NOT_HELD } from '@/domain/sync/standing';
 import { fakeJpeg } from '../support/memoryDevice';
 import { answerData, memoryData, newEmail } from './phones';
 import { onEachBackend } from './servers';
@@ -163,6 +164,7 @@ onEachBackend('the backend contract', (server) => {
     await failsWith(owner.invite(id, LIFETIME), 'journal_closed');
     await partner.leave(id);
     await failsWith(partner.leave(id), 'not_found');
+    expect(await partner.push([header(id)])).toMatchObject([{ reason: JOURNAL_NOT_HELD }]);
     expect(await partner.pull(null, 0)).toMatchObject({ records: [], couples: [] });
     expect(await ofKind(owner, 'couple')).toHaveLength(1);
   });

@@ -5,6 +5,7 @@ import { PERSONAL } from '@/domain/journals';
 import { hasSignature, JPEG_SIGNATURE, SEALED_SIGNATURE } from '@/domain/photos';
 import { checkChange, refused } from '@/domain/sync/checkChange';
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH, LIMITS } from '@/domain/sync/protocol';
+import { JOURNAL_NOT_HELD } from '@/domain/sync/standing';
 import { apiProblem } from '@/services/backend/backend';
 import {
   asCouple,
@@ -54,7 +55,7 @@ export function memorySession(db, device) {
     if (isNew && !openCouple()) db.journals.push(newJournal(id, userId));
     return find(id)
       ? takeChanges(find(id), device, changes)
-      : changes.map(({ changeId }) => refused(changeId, "This journal isn't in your account."));
+      : changes.map(({ changeId }) => refused(changeId, JOURNAL_NOT_HELD));
   }
 
   return {

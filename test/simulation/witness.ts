@@ -74,6 +74,14 @@ export function newWitness(phones) {
     noteWrite(phone, record) {
       const before = shown.get(phone).get(keyOf(record));
       shown.get(phone).set(keyOf(record), record);
+      // A record lists one refusal. The user was told of the one that a later refusal displaces.
+      if (
+        record.refusal &&
+        before?.refusal &&
+        record.refusal.data?.answer !== before.refusal.data?.answer
+      ) {
+        givenUp.add(before.refusal.data.answer);
+      }
       if (!record.pending || record.changeId === before?.changeId) return;
       const kept = record.deletedAt ? [] : tracesIn(record.data);
       tracesOf(before ?? {}).forEach((trace) => kept.includes(trace) || givenUp.add(trace));

@@ -4,6 +4,7 @@ import { dequal } from 'dequal/lite';
 import type { LocalRecord, SyncedRecord } from '../records/record';
 import type { Change, ChangeResult } from './protocol';
 import { holdsSeatOf, isGameRecord, isWithheld, type Membership } from './secrecy';
+import { isLater } from './stamps';
 
 export function toChange(record: LocalRecord): Change {
   const { changeId, journalId, kind, id, updatedAt, deletedAt, version, data } = record;
@@ -20,6 +21,16 @@ export function showsRefusedEdit(local: LocalRecord): boolean {
   return !!local.refusal && !isGameRecord(local) && dequal(local.refusal.data, local.data);
 }
 
+/** A record from a backup gives way to any later edit, but undoes a deletion from before the restore. */
+function overRestored(local: LocalRecord, later: SyncedRecord): LocalRecord | undefined {
+  const { restored } = local;
+  if (!restored || !isLater(later, local)) return undefined;
+  const undoesDeletion =
+    !local.deletedAt && later.deletedAt && later.updatedAt < restored.updatedAt;
+  if (!undoesDeletion) return adopted(later, undefined);
+  return { ...later, ...restored, deletedAt: null, data: later.data ?? local.data, pending: true };
+}
+
 export function afterPull(local: LocalRecord | undefined, pulled: SyncedRecord): LocalRecord {
   if (!local) return adopted(pulled, undefined);
   if (pulled.version < Math.max(local.version ?? 0, local.incoming?.version ?? 0)) return local;
@@ -30,6 +41,8 @@ export function afterPull(local: LocalRecord | undefined, pulled: SyncedRecord):
     );
     return dequal(next, local) ? local : next;
   }
+  const settled = overRestored(local, pulled);
+  if (settled) return settled;
   if (!local.pending && !showsRefusedEdit(local)) return adopted(pulled, local.refusal);
   const isKnown = pulled.version === local.version || pulled.version === local.incoming?.version;
   return isKnown ? local : { ...local, incoming: pulled };
@@ -44,7 +57,9 @@ export function afterPush(local: LocalRecord, result: ChangeResult): LocalRecord
     return isBase ? { ...local, version } : local;
   }
 
-  const { incoming, refusal: earlier, pending, ...sent } = local;
+  const settled = current && status !== 'refused' && overRestored(local, current);
+  if (settled) return local.incoming ? afterPull(settled, local.incoming) : settled;
+  const { incoming, refusal: earlier, pending, restored, ...sent } = local;
   const refusal = status === 'refused' ? { reason: result.reason ?? '', data: sent.data } : earlier;
   if (status === 'refused' && refusal && !current) return { ...local, pending: false, refusal };
   const updatedAt = result.updatedAt ?? sent.updatedAt;
@@ -53,7 +68,10 @@ export function afterPush(local: LocalRecord, result: ChangeResult): LocalRecord
 }
 
 /** The server went back to a backup, so it may lack any record that this member can send. */
-export function afterRestore(local: LocalRecord, member: Membership): LocalRecord | undefined {
+export function afterServerRestore(
+  local: LocalRecord,
+  member: Membership,
+): LocalRecord | undefined {
   if (local.kind === 'photo') return undefined;
   const maySend = !isGameRecord(local) || (holdsSeatOf(local.id, member) && !isWithheld(local));
   if (!maySend || member.linkState === 'unlinked') return local;

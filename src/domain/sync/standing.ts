@@ -6,6 +6,9 @@ import { compareText } from '../text';
 import type { Couple } from './protocol';
 import type { Membership } from './secrecy';
 
+/** The server's reason for refusing changes to a journal that is someone else's, or nobody's. */
+export const JOURNAL_NOT_HELD = "This journal isn't in your account.";
+
 /** With no journal, the standing in the personal one. */
 export function membershipIn(journal: CoupleJournal | undefined): Membership {
   const { seat = 'owner', linkState = 'none' } = journal ?? {};

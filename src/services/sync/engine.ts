@@ -81,7 +81,7 @@ export function startSyncEngine(host: SyncHost): SyncEngine {
     if (ledger.hasLeftovers) await contact.inTurn(tidyIfSafe);
     await mover.plan();
     host.onProgress();
-    return isCaughtUp() ? mover.moveSome(contact.pushes.signal) : 'idle';
+    return isCaughtUp() ? mover.moveSome(contact.pushes.signal) : 'held';
   }
 
   function afterStep(wasIdle: boolean): void {

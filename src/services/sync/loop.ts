@@ -4,8 +4,11 @@ const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 const PAUSE_MS = 1000;
 
-/** After a step the loop runs it again at once, or after a pause, or when it is next woken. */
-export type Next = 'again' | 'pause' | 'idle';
+/**
+ * After a step the loop runs it `again` at once, after a `pause`, or is `idle` until woken. A step
+ * that was `held` up waits likewise, but has not got over an earlier failure.
+ */
+export type Next = 'again' | 'pause' | 'idle' | 'held';
 
 /** Runs one step over and over, never twice at a time, and backs off while it fails. */
 export class Loop {
@@ -57,11 +60,13 @@ export class Loop {
   private finish(next: Next, failure: unknown): void {
     if (this.state === 'stopped') return;
     const goesOn = next === 'again' || this.state === 'woken';
-    this.failure = failure;
-    this.failures = failure === undefined ? 0 : this.failures + 1;
+    if (next !== 'held') {
+      this.failure = failure;
+      this.failures = failure === undefined ? 0 : this.failures + 1;
+    }
     this.state = next === 'pause' ? 'resting' : 'idle';
     if (next === 'pause') this.timer = setTimeout(() => void this.run(), this.restMs());
-    this.afterStep(next === 'idle');
+    this.afterStep(next === 'idle' || next === 'held');
     if (goesOn) this.wake();
   }
 

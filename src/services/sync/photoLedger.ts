@@ -53,6 +53,7 @@ export class PhotoLedger {
     const hiddenId = photoHiddenBy(record);
     if (hiddenId) this.hiddenByRecord.set(key, hiddenId);
     else this.hiddenByRecord.delete(key);
+    this.hasNews ||= hiddenId !== null;
 
     const before = this.usesByRecord.get(key) ?? [];
     const now = photoIdsOf(record).map((id) => this.useOf(record.journalId, id));

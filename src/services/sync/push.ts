@@ -61,7 +61,8 @@ export async function push(
   contact: Contact,
   waiting: LocalRecord[],
 ): Promise<Next> {
-  if (!contact.established || waiting.length === 0) return 'idle';
+  if (waiting.length === 0) return 'idle';
+  if (!contact.established) return 'held';
   const { signal } = contact.pushes;
   const changes = batchOf(waiting);
   if (await renewOverdueDeletions(host, changes, contact.serverNow)) return 'again';
@@ -75,8 +76,9 @@ export async function push(
   });
   await contact.inTurn(async () => {
     if (signal.aborted) return;
-    // An edit that lost lives on in a replaced version, which has yet to be pulled.
-    if (results.some(({ current }) => current)) contact.fallBehind();
+    // There is more to hear: the replaced version of an edit that lost, or what closed a journal.
+    if (results.some(({ current, status }) => current || status === 'refused'))
+      contact.fallBehind();
     await host.records.update(answered, (local, { result }) => local && afterPush(local, result));
   });
   return 'again';

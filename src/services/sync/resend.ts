@@ -1,5 +1,5 @@
 import type { CoupleJournal } from '@/domain/journals';
-import { afterRestore } from '@/domain/sync/local';
+import { afterServerRestore } from '@/domain/sync/local';
 import { membershipIn } from '@/domain/sync/standing';
 import type { RecordStore } from '../records/recordStore';
 
@@ -13,6 +13,6 @@ export async function queueEverything(
 ): Promise<void> {
   await records.update(await records.all(), (local, { journalId }) => {
     const member = membershipIn(journals.find(({ id }) => id === journalId));
-    return local && afterRestore(local, member);
+    return local && afterServerRestore(local, member);
   });
 }

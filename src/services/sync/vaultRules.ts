@@ -15,5 +15,6 @@ export function isHeldBack(record: Revision, loaded: RecordStore): boolean {
 
 /** The plain photo that this record moved to the vault, which none of the user's devices may hold. */
 export function photoHiddenBy(record: Revision): string | null {
-  return record.deletedAt === null ? (vaultPhotoIn(record)?.sourceId ?? null) : null;
+  if (record.deletedAt !== null) return null;
+  return record.kind === 'hiddenPhoto' ? record.id : (vaultPhotoIn(record)?.sourceId ?? null);
 }

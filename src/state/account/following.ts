@@ -6,7 +6,7 @@ import { refused } from '@/domain/sync/checkChange';
 import { API_ERRORS } from '@/domain/sync/errors';
 import { afterPush } from '@/domain/sync/local';
 import type { Couple, PullReply } from '@/domain/sync/protocol';
-import { withCouples, withEveryCouple } from '@/domain/sync/standing';
+import { JOURNAL_NOT_HELD, withCouples, withEveryCouple } from '@/domain/sync/standing';
 import type { BackendSession } from '@/services/backend/backend';
 import { canBeBroughtIn } from '../bringIn';
 import type { Core } from '../core';
@@ -56,6 +56,17 @@ export function followCouple(
   return follow(core, saved, [couple], withCouples);
 }
 
+/** A journal from a backup may now be an ex-partner's alone, and can then only be a past one. */
+async function setAsideIfNotHeld({ settings, records }: Core, page: PullReply): Promise<void> {
+  const id = openJournalOf(settings.getState().journals)?.id;
+  if (!id || page.couples.some((held) => held.id === id)) return;
+  const header = await records.get({ journalId: id, kind: 'couple', id });
+  if (header?.refusal?.reason !== JOURNAL_NOT_HELD) return;
+  await settings.update(({ journals }) => ({
+    journals: journals.map((own) => (own.id === id ? { ...own, closedAt: page.serverTime } : own)),
+  }));
+}
+
 export async function followEveryCouple(
   core: Core,
   saved: Stored<SavedAccount>,
@@ -65,6 +76,7 @@ export async function followEveryCouple(
   const { couples } = page;
   await followRemovals(core, saved, page);
   await follow(core, saved, couples, withEveryCouple);
+  await setAsideIfNotHeld(core, page);
   // A restored server may have forgotten an unlink.
   for (const { id, linkState } of core.settings.getState().journals) {
     const isOpenThere = couples.some((held) => held.id === id && held.linkState !== 'unlinked');

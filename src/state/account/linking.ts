@@ -50,6 +50,21 @@ export function linkActions(core: Core, connection: Connection): LinkActions {
     return engine()?.takeIn(apply) ?? apply();
   }
 
+  async function accept(code: string): Promise<void> {
+    const before = openJournalOf(settings.getState().journals);
+    try {
+      await takeIn(await call((session) => session.accept(code)));
+    } catch (error) {
+      if (failedWith(error, 'invite_invalid', 'own_invite', 'already_linked')) {
+        await saved.update({ heldInvite: null });
+      }
+      // An invite works once, so if only the reply was lost, a pull is the way to find out.
+      if (failedWith(error, 'unreachable')) await engine()?.fetchNow();
+      const after = openJournalOf(settings.getState().journals);
+      if (after?.seat !== 'partner' || after.id === before?.id) throw error;
+    }
+  }
+
   return {
     async invite() {
       await runningEngine().syncNow();
@@ -69,13 +84,7 @@ export function linkActions(core: Core, connection: Connection): LinkActions {
       const code = checked(inviteCode, typed);
       // Joining closes the user's own journal on the server, so its last edits go first.
       await runningEngine().syncNow();
-      const couple = await call((session) => session.accept(code)).catch(async (error: unknown) => {
-        if (failedWith(error, 'invite_invalid', 'own_invite', 'already_linked')) {
-          await saved.update({ heldInvite: null });
-        }
-        throw error;
-      });
-      await takeIn(couple);
+      await accept(code);
       await saved.update({ heldInvite: null, isFetching: true });
       await engine()?.fetchNow().catch(ignore);
       visiting.setState({ journalId: null });

@@ -31,21 +31,23 @@ export async function removeFromDevice(
 
 /**
  * A past journal that the account no longer holds was removed on another of the user's devices, and
- * goes here too. If the server may have lost it instead, or it has anything that never left this
- * device, it stays as this device's own.
+ * goes here too. In any doubt it stays as this device's own past journal: if the server may have
+ * lost it, if it was last seen open, or if it has anything that never left this device.
  */
 export async function followRemovals(
   core: Core,
   saved: Stored<SavedAccount>,
-  { couples, restarted }: PullReply,
+  { couples, restarted, serverTime }: PullReply,
 ): Promise<void> {
   const mayBeLost = restarted || saved.getState().cursor === null;
-  for (const { id, linkState } of core.settings.getState().journals) {
-    if (linkState !== 'unlinked' || couples.some((held) => held.id === id)) continue;
+  for (const { id, linkState, closedAt } of core.settings.getState().journals) {
+    const wasHeld = linkState === 'unlinked' || (linkState === 'linked' && !mayBeLost);
+    if (!wasHeld || couples.some((held) => held.id === id)) continue;
     const { edits, photos } = await countUnsynced(core, id);
-    if (mayBeLost || edits + photos > 0) {
+    if (mayBeLost || !closedAt || edits + photos > 0) {
+      const ownCopy = { linkState: 'none', closedAt: closedAt ?? serverTime } as const;
       await core.settings.update(({ journals }) => ({
-        journals: journals.map((own) => (own.id === id ? { ...own, linkState: 'none' } : own)),
+        journals: journals.map((own) => (own.id === id ? { ...own, ...ownCopy } : own)),
       }));
     } else {
       await removeFromDevice(core, saved, id);

@@ -1,5 +1,5 @@
 import type { Instant } from '@/domain/days';
-import { openJournalOf, PERSONAL, type CoupleJournal } from '@/domain/journals';
+import { openJournalOf, type CoupleJournal } from '@/domain/journals';
 import { explain } from '@/domain/problem';
 import type { LocalRecord, RecordRef } from '@/domain/records/record';
 import { API_ERRORS } from '@/domain/sync/errors';
@@ -66,10 +66,16 @@ function phaseOf({ session, syncEnabled }: SavedAccount, progress?: SyncProgress
   return isDone ? 'synced' : 'syncing';
 }
 
-function refusedChangesIn(record: LocalRecord, open: CoupleJournal | undefined): RefusedChange[] {
+function refusedChangesIn(
+  record: LocalRecord,
+  journals: readonly CoupleJournal[],
+): RefusedChange[] {
   const { journalId, kind, id, refusal } = record;
-  const canRetry = showsRefusedEdit(record) && (journalId === PERSONAL || journalId === open?.id);
-  return refusal ? [{ ref: { journalId, kind, id }, ...refusal, canRetry }] : [];
+  const journal = journals.find((known) => known.id === journalId);
+  // All of a journal that was set aside is this device's own, so none of it is singled out.
+  if (!refusal || (journal?.closedAt && journal.linkState !== 'unlinked')) return [];
+  const canRetry = showsRefusedEdit(record) && !journal?.closedAt;
+  return [{ ref: { journalId, kind, id }, ...refusal, canRetry }];
 }
 
 export function statusOf(
@@ -92,7 +98,7 @@ export function statusOf(
     lastSyncedAt: saved.lastSyncedAt,
     waiting: progress?.waiting ?? 0,
     photos: progress?.photos ?? NO_PHOTOS_MOVING,
-    refused: progress?.refused.flatMap((record) => refusedChangesIn(record, open)) ?? [],
+    refused: progress?.refused.flatMap((record) => refusedChangesIn(record, journals)) ?? [],
     question: open && open.id !== question?.journalId ? question : null,
     sentInvite: open?.linkState === 'invited' ? saved.sentInvite : null,
     heldInvite: saved.heldInvite,

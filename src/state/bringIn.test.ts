@@ -1,0 +1,21 @@
+import { expect, test } from 'vitest';
+import { memoryServer } from '../../test/backend/memoryBackend';
+import { signedInPhone } from '../../test/backend/phones';
+
+test('a record arrives once by whichever way it comes, and a repeat undoes no edit or deletion', async () => {
+  const phone = await signedInPhone(memoryServer());
+  const { account, edits, records } = phone.app;
+  const first = await phone.startJournal();
+  await phone.addMemories(3);
+  const second = await account.unlink().then(phone.startJournal);
+  await account.bringInJournal(first);
+  const third = await account.unlink().then(phone.startJournal);
+  expect(await account.bringInJournal(second)).toBe(3);
+
+  const copies = await records.entries(third, 'memory');
+  const titled = (title) => copies.find(({ data }) => data.title === title);
+  await edits.save(titled('No. 0'), { title: 'Edited' });
+  await edits.remove([titled('No. 1')]);
+  expect(await account.bringInJournal(first)).toBe(0);
+  expect(await phone.titles()).toEqual(['Edited', 'No. 2']);
+});

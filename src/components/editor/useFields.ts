@@ -22,6 +22,8 @@ export interface Fields<Values> {
   ): void;
   /** Holds a submit back until work that will change the values is done. */
   waitFor(work: Promise<unknown>): void;
+  /** Lets a field settle what is half entered in it before each submit, until the result is called. */
+  beforeSubmit(step: () => Promise<unknown>): () => void;
   /** The error on show for a path such as `places.0.lat`. */
   errorAt(path: string): string | undefined;
   submit(): Promise<void>;
@@ -57,11 +59,13 @@ export function useFields<Values extends object, Data>(
   const [defaultValues] = useState(options.initial as Record<string, unknown>);
   const [failure, setFailure] = useState<string>();
   const sending = useRef(false);
+  const lastSteps = useRef(new Set<() => Promise<unknown>>());
   const unfinished = useRef<Promise<unknown>[]>([]);
   const form = useForm({
     defaultValues,
     async onSubmit({ formApi }) {
       await Promise.all(unfinished.current.splice(0));
+      for (const step of [...lastSteps.current]) await step();
       const { data } = checkValues(options, formApi.state.values as Values);
       if (data !== undefined) await options.onSubmit(data);
     },
@@ -100,6 +104,10 @@ export function useFields<Values extends object, Data>(
     }),
     update,
     waitFor: (work) => void unfinished.current.push(work),
+    beforeSubmit(step) {
+      lastSteps.current.add(step);
+      return () => void lastSteps.current.delete(step);
+    },
     errorAt,
     submit,
     submitButton: {

@@ -1,0 +1,94 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Reminder } from '@/domain/glance/reminders';
+import { PermissionDenied } from '@/services/device/permissions';
+
+const CHANNEL = 'reminders';
+const MIDNIGHT = 'midnight';
+
+/** Android shows its permission prompt only to an app that has a channel. */
+async function openChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await Notifications.setNotificationChannelAsync(CHANNEL, {
+    name: 'Reminders',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
+export async function mayRemind(): Promise<boolean> {
+  return (await Notifications.getPermissionsAsync()).granted;
+}
+
+export async function askToRemind(): Promise<void> {
+  await openChannel();
+  const { granted } = await Notifications.requestPermissionsAsync({
+    ios: { allowAlert: true, allowSound: true },
+  });
+  if (!granted) throw new PermissionDenied('notifications');
+}
+
+function schedule({ id, at, title, body, path }: Reminder): Promise<string> {
+  return Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true, data: { path } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: new Date(at),
+      channelId: CHANNEL,
+    },
+  });
+}
+
+/** Touches only what has changed, so that being cut short leaves the rest standing. */
+export async function setReminders(reminders: readonly Reminder[]): Promise<void> {
+  const missing = new Map(reminders.map((reminder) => [reminder.id, reminder]));
+  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
+    const wanted = missing.get(identifier);
+    if (wanted && wanted.title === content.title && wanted.body === content.body) {
+      missing.delete(identifier);
+    } else if (identifier !== MIDNIGHT) {
+      await Notifications.cancelScheduledNotificationAsync(identifier);
+    }
+  }
+  if (missing.size > 0) await openChannel();
+  await Promise.all(Array.from(missing.values(), schedule));
+}
+
+export async function clearReminders(): Promise<void> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  await Notifications.dismissAllNotificationsAsync();
+}
+
+export function onReminderTapped(listener: (path: string) => void, until: AbortSignal): void {
+  function open(response: Notifications.NotificationResponse | null): void {
+    const path = response?.notification.request.content.data?.path;
+    if (typeof path !== 'string') return;
+    Notifications.clearLastNotificationResponse();
+    listener(path);
+  }
+  const taps = Notifications.addNotificationResponseReceivedListener(open);
+  until.addEventListener('abort', () => taps.remove());
+  open(Notifications.getLastNotificationResponse());
+}
+
+export function onMidnight(listener: () => void, until: AbortSignal): void {
+  Notifications.setNotificationHandler({
+    async handleNotification({ request }) {
+      const isReminder = request.identifier !== MIDNIGHT;
+      if (!isReminder && !until.aborted) listener();
+      return {
+        shouldShowBanner: isReminder,
+        shouldShowList: isReminder,
+        shouldPlaySound: isReminder,
+        shouldSetBadge: false,
+      };
+    },
+  });
+  // With no text, neither phone shows it while the app is closed. iOS may refuse it until
+  // notifications are allowed; the app's own clock sees midnight too.
+  Notifications.scheduleNotificationAsync({
+    identifier: MIDNIGHT,
+    content: { sound: false },
+    trigger: { type: Notifications.SchedulableTriggerInputTypes.DAILY, hour: 0, minute: 0 },
+  }).catch(() => undefined);
+}

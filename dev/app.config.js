@@ -1,4 +1,8 @@
 require('tsx/cjs');
 const production = require('../app.config.ts').default;
 
-module.exports = { ...production, platforms: ['ios', 'android', 'web'], web: { output: 'single' } };
+module.exports = (context) => ({
+  ...production(context),
+  platforms: ['ios', 'android', 'web'],
+  web: { output: 'single' },
+});

@@ -1,6 +1,7 @@
 import { router, useSegments } from 'expo-router';
 import { useEffect, useState, type ComponentProps, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { API_ERRORS } from '@/domain/sync/errors';
 import { useApp, useSetting } from '@/state/hooks';
 import { useHasOpenJournal, useShownJournal } from '@/state/journalHooks';
 import { space } from '@/theme/tokens';
@@ -12,7 +13,7 @@ import { useOwnJournalQuestion } from '../journals/useBringIn';
 import { openExport, openSignIn, START_NEW_JOURNAL } from './places';
 import { useAccount } from './useAccount';
 import { useHeldInvite, useReturnToSignIn } from './useDetours';
-import { PHASE_LOOKS } from './words';
+import { PHASE_LOOKS, SIGN_IN_MESSAGE } from './words';
 
 type Banner = ComponentProps<typeof Notice>;
 
@@ -68,13 +69,28 @@ function useSyncBanner(): Banner | undefined {
     if (choice === 'erase') router.navigate('/settings/delete');
   }
 
-  if (phase === 'signedOut') {
-    return { ...PHASE_LOOKS[phase], action: { label: 'Sign in', onPress: openSignIn } };
+  const { icon, tone } = PHASE_LOOKS[phase === 'syncing' ? 'offline' : phase];
+  switch (phase) {
+    case 'signedOut':
+      return {
+        icon,
+        tone,
+        message: SIGN_IN_MESSAGE,
+        action: { label: 'Sign in', onPress: openSignIn },
+      };
+    case 'accountDeleted':
+      return {
+        icon,
+        tone,
+        message: API_ERRORS.account_deleted[1],
+        action: { label: 'Options', onPress: exportOrErase },
+      };
+    case 'offline':
+    case 'syncing':
+      return isOffline ? { icon, tone, message: 'Offline — changes will sync' } : undefined;
+    default:
+      return undefined;
   }
-  if (phase === 'accountDeleted') {
-    return { ...PHASE_LOOKS[phase], action: { label: 'Options', onPress: exportOrErase } };
-  }
-  return isOffline && phase !== 'off' ? PHASE_LOOKS.offline : undefined;
 }
 
 function usePastJournalBanner(): Banner | undefined {
@@ -92,7 +108,7 @@ function usePastJournalBanner(): Banner | undefined {
   return {
     icon: 'albums-outline',
     tone: 'lilac',
-    message: isNews ? 'Unlinked — this journal is read-only' : 'This past journal is read-only',
+    message: isNews ? 'Unlinked and read-only' : 'This past journal is read-only',
     action: hasOpenJournal
       ? { label: 'Leave', onPress: leave }
       : { ...START_NEW_JOURNAL, label: 'New journal' },

@@ -61,7 +61,7 @@ export function SwitchAccount({ email, other }: { email: string; other: OtherAcc
         message={`The records on this phone belong to ${other.earlierEmail}. They have to be erased before ${email} can sign in.`}
       />
       {unsynced ? (
-        <Notice tone="danger" message={`Not synced, so erasing would lose: ${unsynced}.`} />
+        <Notice tone="danger" message={`Erasing would lose ${unsynced} that never synced.`} />
       ) : (
         <Notice tone="sage" message="Everything has synced, and stays in that account." />
       )}

@@ -14,7 +14,7 @@ import { useFetched } from './useFetched';
 import { PHASE_LOOKS, unsyncedInWords, useMomentInWords } from './words';
 
 export function SyncSummary(): ReactNode {
-  const { message, icon, tone } = PHASE_LOOKS[useAccount('phase')];
+  const { title, icon, tone } = PHASE_LOOKS[useAccount('phase')];
   const lastSyncedAt = useAccount('lastSyncedAt');
   const isRunning = useAccount('linkBlocker') === null;
   const inWords = useMomentInWords();
@@ -24,7 +24,7 @@ export function SyncSummary(): ReactNode {
         <IconTile icon={icon} tone={tone} />
         <Column fill gap="xxs">
           <Text role="heading" aria-level={2} variant="heading">
-            {message}
+            {title}
           </Text>
           <Text variant="caption" soft>
             {lastSyncedAt

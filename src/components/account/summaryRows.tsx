@@ -12,13 +12,13 @@ import { PHASE_LOOKS } from './words';
 const openPartnerLink = () => router.navigate('/settings/partner');
 
 export function SyncRow(): ReactNode {
-  const { message } = PHASE_LOOKS[useAccount('phase')];
+  const { title } = PHASE_LOOKS[useAccount('phase')];
   const refusedPhotos = useAccount('photos').refused.reduce((sum, { count }) => sum + count, 0);
   const refused = useAccount('refused').length + refusedPhotos;
   return (
     <ListRow
       title="Cloud sync"
-      detail={refused > 0 ? `${counted(refused, 'item')} couldn't sync` : message}
+      detail={refused > 0 ? `${counted(refused, 'item')} couldn't sync` : title}
       lines={2}
       icon="cloud-outline"
       tone="sky"

@@ -10,17 +10,13 @@ import type { IconName } from '@/ui/Icon';
 
 export const SIGN_IN_MESSAGE = API_ERRORS.signed_out[1];
 
-export const PHASE_LOOKS: Record<SyncPhase, { message: string; icon: IconName; tone: Tone }> = {
-  off: { message: 'Sync is off', icon: 'phone-portrait-outline', tone: 'sky' },
-  signedOut: { message: SIGN_IN_MESSAGE, icon: 'person-circle-outline', tone: 'cream' },
-  accountDeleted: {
-    message: API_ERRORS.account_deleted[1],
-    icon: 'alert-circle-outline',
-    tone: 'blush',
-  },
-  offline: { message: 'Offline — changes will sync', icon: 'cloud-offline-outline', tone: 'sky' },
-  syncing: { message: 'Syncing…', icon: 'sync-outline', tone: 'lilac' },
-  synced: { message: 'Up to date', icon: 'cloud-done-outline', tone: 'sage' },
+export const PHASE_LOOKS: Record<SyncPhase, { title: string; icon: IconName; tone: Tone }> = {
+  off: { title: 'Sync is off', icon: 'phone-portrait-outline', tone: 'sky' },
+  signedOut: { title: 'Signed out', icon: 'person-circle-outline', tone: 'cream' },
+  accountDeleted: { title: 'Account deleted', icon: 'alert-circle-outline', tone: 'cream' },
+  offline: { title: 'Waiting to connect', icon: 'cloud-offline-outline', tone: 'sky' },
+  syncing: { title: 'Syncing…', icon: 'sync-outline', tone: 'lilac' },
+  synced: { title: 'Up to date', icon: 'cloud-done-outline', tone: 'sage' },
 };
 
 /** "3 changes and 1 photo", or nothing. */

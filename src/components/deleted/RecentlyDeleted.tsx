@@ -4,25 +4,14 @@ import { counted } from '@/domain/text';
 import { keyOf } from '@/services/sync/outbox';
 import { useApp } from '@/state/hooks';
 import { useModeJournal } from '@/state/journalHooks';
-import {
-  bringBack,
-  listRecentlyDeleted,
-  removeForGood,
-  type DeletedItem,
-} from '@/state/recentlyDeleted';
-import { Button, IconButton } from '@/ui/Button';
-import { Card } from '@/ui/Card';
-import { Chip } from '@/ui/Chip';
-import { Row } from '@/ui/layout';
+import { listRecentlyDeleted, removeForGood, type DeletedItem } from '@/state/recentlyDeleted';
+import { IconButton } from '@/ui/Button';
 import { ListScreen, titled } from '@/ui/ListScreen';
 import { useOverlays } from '@/ui/Overlays';
-import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
 import { useFromRecords } from '../account/useFetched';
 import { useLink } from '../partner/useLink';
-import { RecordExcerpt } from './RecordExcerpt';
-
-const LAST_DAYS = 3;
+import { DeletedCard } from './DeletedCard';
 
 export function RecentlyDeleted(): ReactNode {
   const app = useApp();
@@ -80,50 +69,4 @@ function useRemoveForGood(journalId: string): (items: readonly DeletedItem[]) =>
     const refs = items.map(({ ref }) => ref);
     if (isSure) await run(() => removeForGood(app, refs));
   };
-}
-
-interface DeletedCardProps {
-  item: DeletedItem;
-  /** Absent in a past journal, where nothing can be changed. */
-  onRemove: (() => unknown) | undefined;
-}
-
-function DeletedCard({ item, onRemove }: DeletedCardProps): ReactNode {
-  const app = useApp();
-  const { toast } = useOverlays();
-  const { run } = useAttempt();
-  const { ref, kind, data, daysLeft } = item;
-  const isReplaced = item.cause === 'replaced';
-  const restore = () =>
-    run(async () => {
-      await bringBack(app, ref);
-      toast(isReplaced ? 'Brought back. The other version is kept here.' : 'Brought back');
-    });
-  return (
-    <Card padding="lg">
-      <RecordExcerpt kind={kind} data={data} inFull={isReplaced} />
-      {isReplaced && (
-        <Text variant="caption" soft>
-          Two edits crossed, and the other one took the place of this.
-        </Text>
-      )}
-      <Row justify="space-between" wrap gap="sm">
-        <Chip
-          label={`${counted(daysLeft, 'day')} left`}
-          tone={daysLeft <= LAST_DAYS ? 'danger' : 'neutral'}
-        />
-        {onRemove && (
-          <Row gap="sm">
-            <Button label="Bring back" variant="secondary" compact onPress={restore} />
-            <IconButton
-              label="Remove for good"
-              icon="trash-outline"
-              variant="danger"
-              onPress={onRemove}
-            />
-          </Row>
-        )}
-      </Row>
-    </Card>
-  );
 }

@@ -67,6 +67,7 @@ export function PastJournalCard({ journal }: { journal: CoupleJournal }): ReactN
         <ListRow
           title={couple.names.join(' & ')}
           detail={`${formats.shortDay(couple.startDate)} to ${formats.shortDay(localDay(closedAt))}`}
+          lines={3}
           leading={
             <AvatarPair
               people={SEATS.map((seat) => ({

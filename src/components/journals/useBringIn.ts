@@ -29,7 +29,7 @@ export function useBringIn(): (from: OwnJournalQuestion, wording: Wording) => Pr
       ...wording,
       title: `Bring in ${entriesInWords(records)}?`,
       message: wording.message(audience),
-      answers: [{ value: true, label: 'Bring them in', variant: 'primary' }],
+      answers: [{ value: true, label: 'Bring in', variant: 'primary' }],
     });
     if (!isWanted) return false;
     const added = await account.bringInJournal(journalId);

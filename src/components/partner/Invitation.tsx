@@ -88,7 +88,10 @@ function Question({ code }: { code: string }): ReactNode {
         message="You'll both see and add to it, and their plan covers you. Join only if you know who sent this."
       />
       {link && link.linkState !== 'linked' && (
-        <Notice message="The journal you have now becomes a past one. Nothing in it is shared unless you say so." />
+        <Notice
+          tone="cream"
+          message="Your own journal becomes a past one. None of it is shared unless you say so."
+        />
       )}
     </Screen>
   );

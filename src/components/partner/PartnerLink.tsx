@@ -44,6 +44,7 @@ function Inviting({ link }: { link: Link }): ReactNode {
   const { account, services } = useApp();
   const { toast } = useOverlays();
   const { run, busy } = useAttempt();
+  const sharing = useAttempt();
   const cancelling = useAttempt();
   const { invite, partner } = link;
   const isInvited = link.linkState === 'invited';
@@ -56,7 +57,7 @@ function Inviting({ link }: { link: Link }): ReactNode {
         <LinkButton
           label="Share invite"
           icon="share-outline"
-          onPress={() => run(() => services.documents.shareText(inviteMessage(invite)))}
+          onPress={() => sharing.run(() => services.documents.shareText(inviteMessage(invite)))}
         />
       ) : (
         <LinkButton label="Create invite" busy={busy} onPress={() => run(account.invite)} />

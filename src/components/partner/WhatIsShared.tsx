@@ -11,6 +11,7 @@ export function WhatIsShared({ title }: { title: string }): ReactNode {
           ['images-outline', 'All memories, trips and their photos'],
           ['calendar-outline', 'Plans, special days and the bucket list'],
           ['chatbubbles-outline', "Game answers, once you've both played"],
+          ['arrow-undo-outline', "This journal's Recently deleted"],
         ]}
       />
       <Points

@@ -2,6 +2,7 @@
 // comes back to it.
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
+import { RawClient } from '../../../dev/stack/client';
 import { COUPLE } from './phone';
 
 export const OFFLINE = 'Offline — changes will sync';
@@ -45,6 +46,9 @@ export async function secondDevice(openPhone, cloud, email, options = {}) {
   await expect(phone.control('Settings')).toBeVisible();
   return phone;
 }
+
+/** The same account on a device with no screens, for doing things behind a phone's back. */
+export const elsewhere = (cloud, email) => RawClient.signIn(cloud.api.url, cloud.inbox, email);
 
 export const shownInviteCode = (phone) => phone.text(/^[A-Z0-9]{5}-[A-Z0-9]{5}$/).innerText();
 

@@ -5,6 +5,7 @@ import { photoIdsOf } from '@/domain/records/record';
 import { checkChange, refused } from '@/domain/sync/checkChange';
 import { mergeChanges, rowsNeededFor, type JournalRow } from '@/domain/sync/merge';
 import { LIMITS, type Change, type ChangeResult } from '@/domain/sync/protocol';
+import { JOURNAL_NOT_HELD } from '@/domain/sync/standing';
 import type { Sql } from './database';
 import type { Caller } from './devices';
 import {
@@ -19,8 +20,6 @@ import { discardUnusedPhotos } from './photoRemoval';
 import { parsed, readExcerpt, storeRows, versionBase, type Excerpt, type Stored } from './records';
 import { MEGABYTE } from './refusal';
 import type { Resources } from './resources';
-
-const NOT_HELD = "This journal isn't in your account.";
 
 interface Plan {
   results: ChangeResult[];
@@ -103,7 +102,7 @@ async function pushUnderLock(
       if (reason) return refuseAll(reason);
     }
     const journal = await readExcerpt(tx, userId, journalId, rowsNeededFor(changes));
-    if (!journal) return refuseAll(NOT_HELD);
+    if (!journal) return refuseAll(JOURNAL_NOT_HELD);
 
     const planned = plan(resources, caller, journal, changes);
     const isStored = await storeRows(tx, journal, planned.writes, planned.overwritten);

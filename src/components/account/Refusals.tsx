@@ -10,7 +10,6 @@ import { Row } from '@/ui/layout';
 import { Notice } from '@/ui/Notice';
 import { useOverlays } from '@/ui/Overlays';
 import { Section } from '@/ui/Section';
-import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
 import { RecordExcerpt } from '../deleted/RecordExcerpt';
 import { useAccount } from './useAccount';

@@ -9,7 +9,9 @@ import { EmptyState } from '@/ui/EmptyState';
 import { useGoHome } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
+import { useAccount } from '../account/useAccount';
 import { usePlace } from '../shell/usePlace';
 import { LinkButton } from './LinkButton';
 import { useLink } from './useLink';
@@ -47,6 +49,8 @@ function Question({ code }: { code: string }): ReactNode {
   const { run, busy } = useAttempt();
   const goHome = useGoHome();
   const link = useLink();
+  const email = useAccount('email');
+  const canJoin = useAccount('linkBlocker') === null;
   const [refusal, setRefusal] = useState<string>();
   useHold(code);
 
@@ -75,6 +79,11 @@ function Question({ code }: { code: string }): ReactNode {
 
   const footer = (
     <>
+      {canJoin && (
+        <Text variant="caption" soft centered>
+          Signed in as {email}
+        </Text>
+      )}
       <LinkButton label="Join" busy={busy} onPress={() => run(join)} />
       <Button label="Not now" variant="quiet" disabled={busy} onPress={goHome} />
     </>

@@ -35,9 +35,8 @@ export function fontsFor(text: string): string[] {
         }),
       ),
     );
-  const files = [...text.replace(/[ -ÿ€•’]/g, '')].flatMap(
-    (character) =>
-      slices.find(({ ranges }) => covers(ranges, character.codePointAt(0) ?? 0))?.file ?? [],
-  );
-  return Array.from(new Set(files), (file) => fontsource<string>(file));
+  const wanted = Array.from(text.replace(/[ -ÿ€•’]/g, ''), (letter) => letter.codePointAt(0) ?? 0);
+  return slices
+    .filter(({ ranges }) => wanted.some((codePoint) => covers(ranges, codePoint)))
+    .map(({ file }) => fontsource<string>(file));
 }

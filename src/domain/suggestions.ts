@@ -10,7 +10,7 @@ export function distinctSpellings(texts: readonly string[]): Map<string, string>
   return spellings;
 }
 
-/** The first few spellings that contain what was typed, unless it is one of them already. */
+/** The first few spellings that contain what was typed and differ from it. */
 export function suggestionsFor(
   typed: string,
   spellings: ReadonlyMap<string, string>,

@@ -41,7 +41,7 @@ function HowItWent({ data }: { data: DataOf<'dateLog'> }): ReactNode {
   const spent = formatSpent(data, services.system.region.locale);
   return (
     <Card gap="lg">
-      <Row>
+      <Row align="flex-start">
         <Column fill gap="xs">
           <Text variant="overline" soft>
             {formats.day(date)}

@@ -18,7 +18,7 @@ export interface DateValues extends Omit<DataOf<'dateLog'>, 'feeling' | 'feeling
   feelingTag: string;
 }
 
-const FIRST_TAGS = ['Butterflies', 'Relaxed', 'Playful', 'Curious', 'Nervous', 'No spark'];
+const FIRST_TAGS = ['Butterflies', 'Relaxed', 'No spark', 'Playful', 'Curious', 'Nervous'];
 
 export function DateFields({ form }: { form: Fields<DateValues> }): ReactNode {
   const { entries } = useEntries(PERSONAL, 'dateLog');
@@ -31,7 +31,7 @@ export function DateFields({ form }: { form: Fields<DateValues> }): ReactNode {
   );
   return (
     <>
-      <PersonField label="With" {...form.field('personId')} />
+      <PersonField label="With" beforeSubmit={form.beforeSubmit} {...form.field('personId')} />
       <DateField label="Date" {...form.field('date')} />
       <SuggestingField
         label="Place"

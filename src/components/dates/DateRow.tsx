@@ -12,7 +12,7 @@ import { FeelingFace } from './FeelingFace';
 
 interface DateRowProps {
   date: Entry<'dateLog'>;
-  /** On a person's screen, where the year is missing and the name is not. */
+  /** On a person's screen, which shows the name already and has no month titles. */
   ofOnePerson?: boolean;
 }
 

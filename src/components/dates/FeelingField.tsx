@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { FEELINGS, type Feeling } from '@/domain/feelings';
 import { useApp } from '@/state/hooks';
 import { radius, space } from '@/theme/tokens';
-import { themedStyles, useTheme } from '@/theme/useTheme';
-import { Field, type FieldProps } from '@/ui/Field';
+import { themedStyles } from '@/theme/useTheme';
+import { Field, useFieldStyles, type FieldProps } from '@/ui/Field';
 import { Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { Touchable } from '@/ui/Touchable';
@@ -16,13 +16,18 @@ export function FeelingField({
   ...labels
 }: FieldProps<Feeling | null>): ReactNode {
   const styles = useStyles();
-  const { tones } = useTheme();
+  const { box, invalid } = useFieldStyles();
   const { system } = useApp().services;
   return (
     <Field {...labels}>
-      <Row role="radiogroup" aria-label={labels.label} gap="xxs">
+      <Row
+        role="radiogroup"
+        aria-label={labels.label}
+        gap="none"
+        style={[box, styles.row, !!labels.error && invalid]}
+      >
         {FEELINGS.map((feeling) => {
-          const { label, tone } = FEELING_LOOKS[feeling];
+          const { label } = FEELING_LOOKS[feeling];
           const selected = feeling === value;
           return (
             <Touchable
@@ -34,10 +39,7 @@ export function FeelingField({
                 system.haptic('selection');
                 onChange(feeling);
               }}
-              style={[
-                styles.option,
-                selected && [styles.selected, { borderColor: tones[tone].text }],
-              ]}
+              style={[styles.option, selected && styles.selected]}
             >
               <FeelingFace feeling={feeling} />
               <Text variant="small" soft={!selected} maxFontSizeMultiplier={1.3}>
@@ -52,14 +54,19 @@ export function FeelingField({
 }
 
 const useStyles = themedStyles((theme) => ({
+  row: { paddingHorizontal: space.xs, paddingVertical: space.xs },
   option: {
     flex: 1,
     alignItems: 'center',
     gap: space.xs,
     paddingVertical: space.sm,
-    borderRadius: radius.field,
+    borderRadius: radius.field - space.xs,
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  selected: { backgroundColor: theme.control, boxShadow: theme.shadow.small },
+  selected: {
+    borderColor: theme.text,
+    backgroundColor: theme.control,
+    boxShadow: theme.shadow.small,
+  },
 }));

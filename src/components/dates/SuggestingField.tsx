@@ -1,13 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
 import { distinctSpellings, suggestionsFor } from '@/domain/suggestions';
-import { space } from '@/theme/tokens';
 import { Pill } from '@/ui/Choices';
 import type { FieldProps } from '@/ui/Field';
-import { Column } from '@/ui/layout';
+import { Column, Row } from '@/ui/layout';
 import { TextField } from '@/ui/TextField';
 
-const MOST_SUGGESTED = 8;
+const MOST_SUGGESTED = 3;
 
 interface SuggestingFieldProps extends FieldProps<string> {
   placeholder: string;
@@ -23,23 +21,12 @@ export function SuggestingField({ earlier, ...field }: SuggestingFieldProps): Re
     <Column gap="sm">
       <TextField autoComplete="off" {...field} />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          showsHorizontalScrollIndicator={false}
-          keyboardShouldPersistTaps="handled"
-          style={styles.toTheEdges}
-          contentContainerStyle={styles.pills}
-        >
+        <Row wrap gap="sm">
           {suggestions.map((text) => (
             <Pill key={text} label={text} onPress={() => field.onChange(text)} />
           ))}
-        </ScrollView>
+        </Row>
       )}
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  toTheEdges: { marginHorizontal: -space.xl },
-  pills: { paddingHorizontal: space.xl, gap: space.sm },
-});

@@ -27,8 +27,8 @@ export function DeletePersonButton({ person, dates, plans }: DeletePersonProps):
           title: `Delete ${person.data.name}?`,
           message: `You have ${tally} with them. Any that you keep will show as “${UNKNOWN_PERSON}”.`,
           answers: [
-            { value: 'keep', label: `Delete, but keep their ${theirs}` },
-            { value: 'all', label: `Delete their ${theirs} too`, variant: 'danger' },
+            { value: 'keep', label: `Keep the ${theirs}` },
+            { value: 'all', label: `Delete ${theirs} too`, variant: 'danger' },
           ],
         })
       : 'keep';

@@ -21,19 +21,21 @@ export function PersonCard({ person, dates }: PersonCardProps): ReactNode {
   const { name, metVia, status, notes, photoIds } = person.data;
   const { places, averageFeeling } = useMemo(() => summarise(dates, ALL_TIME), [dates]);
   return (
-    <Card hero gap="lg">
-      <Row gap="lg">
-        <Avatar name={name} tone={pastelFor(person.id)} photoId={photoIds[0]} size="large" />
-        <Column fill gap="xs" align="flex-start">
+    <Card gap="lg">
+      <Row align="flex-start">
+        {photoIds.length === 0 && <Avatar name={name} tone={pastelFor(person.id)} />}
+        <Column fill gap="xs">
           <Text role="heading" aria-level={2} variant="figure" selectable>
             {name}
           </Text>
-          {metVia ? (
-            <Text variant="caption" soft>
-              Met: {metVia}
-            </Text>
-          ) : null}
-          <Chip {...STATUS_LOOKS[status]} />
+          <Row wrap gap="sm">
+            <Chip {...STATUS_LOOKS[status]} />
+            {metVia ? (
+              <Text variant="caption" soft>
+                Met: {metVia}
+              </Text>
+            ) : null}
+          </Row>
         </Column>
       </Row>
       {notes ? <Text selectable>{notes}</Text> : null}

@@ -60,7 +60,9 @@ export function PersonDetail({ id }: { id: string }): ReactNode {
   };
   const about = (
     <>
+      <Gallery record={person} part="cover" />
       <PersonCard person={person} dates={dates} />
+      <Gallery record={person} part="others" />
       <Button
         {...addAction('plan', { personId: id })}
         label="Plan a date"
@@ -68,7 +70,6 @@ export function PersonDetail({ id }: { id: string }): ReactNode {
         variant="secondary"
         compact
       />
-      <Gallery record={person} />
     </>
   );
   if (items.length === 0) return <Screen {...frame}>{about}</Screen>;

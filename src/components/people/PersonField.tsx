@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
 import { PERSONAL } from '@/domain/journals';
+import { Problem } from '@/domain/problem';
 import * as field from '@/domain/records/fields';
 import { fold } from '@/domain/text';
 import { useApp, useEntitlement } from '@/state/hooks';
@@ -14,10 +15,20 @@ import { editorRoute } from '../records/kindLooks';
 import { useAcquaintances } from './useAcquaintances';
 import { usePersonName } from './usePersonName';
 
-const MOST_OFFERED = 5;
+const MOST_OFFERED = 4;
+
+interface PersonFieldProps extends FieldProps<string> {
+  /** The form's, so that Save takes a name that was typed and left there. */
+  beforeSubmit?: (step: () => Promise<unknown>) => () => void;
+}
 
 /** Chooses a person's id: a recent one in a tap, any other by name, or a new one on the spot. */
-export function PersonField({ value, onChange, ...labels }: FieldProps<string>): ReactNode {
+export function PersonField({
+  value,
+  onChange,
+  beforeSubmit,
+  ...labels
+}: PersonFieldProps): ReactNode {
   const { edits, services } = useApp();
   const canCreate = useEntitlement('single').active;
   const { run } = useAttempt();
@@ -41,22 +52,31 @@ export function PersonField({ value, onChange, ...labels }: FieldProps<string>):
     onChange(id);
   }
 
-  async function add(name: string): Promise<void> {
-    if (!canCreate) return router.navigate(editorRoute('person', { name }));
+  async function add(): Promise<void> {
+    const name = typed ?? '';
+    if (!canCreate) throw new Problem('Adding someone new needs a subscription.');
     const id = services.crypto.uuid();
-    const saved = await run(() =>
-      edits.save({ journalId: PERSONAL, kind: 'person', id }, { name }),
-    );
-    if (saved) choose(id);
+    await edits.save({ journalId: PERSONAL, kind: 'person', id }, { name });
+    choose(id);
   }
 
-  function takeTyped(): void {
-    if (namesakes[0]) choose(namesakes[0].id);
-    else if (newName?.data) void add(newName.data);
+  async function takeTyped(): Promise<void> {
+    if (!sought) return;
+    const [only, another] = namesakes;
+    if (only && !another) return choose(only.id);
+    if (!only && alike.length === 0) return add();
+    throw new Problem(`Tap the person you mean by “${typed?.trim()}”, or add them.`);
   }
+
+  const takeOnSave = useEffectEvent(takeTyped);
+  useEffect(() => beforeSubmit?.(() => takeOnSave()), [beforeSubmit]);
+
+  const pressAdd = () =>
+    canCreate ? run(add) : router.navigate(editorRoute('person', { name: typed ?? '' }));
+  const error = newName?.error?.issues[0]?.message ?? labels.error;
 
   return (
-    <Field {...labels} error={newName?.error?.issues[0]?.message ?? labels.error}>
+    <Field {...labels} error={error}>
       {isTyping && (
         <TextBox
           label="Find or add a person"
@@ -67,7 +87,8 @@ export function PersonField({ value, onChange, ...labels }: FieldProps<string>):
           returnKeyType="done"
           value={typed ?? ''}
           onChange={setTyped}
-          onSubmitEditing={takeTyped}
+          error={error}
+          onSubmitEditing={() => run(takeTyped)}
         />
       )}
       <Row role="group" aria-label={labels.label} wrap gap="sm">
@@ -75,7 +96,7 @@ export function PersonField({ value, onChange, ...labels }: FieldProps<string>):
           <PersonPill key={id} id={id} selected={id === value} onPress={() => choose(id)} />
         ))}
         {newName?.data ? (
-          <Pill label={`Add “${newName.data}”`} icon="add" onPress={() => add(newName.data)} />
+          <Pill label={`Add “${newName.data}”`} icon="add" onPress={pressAdd} />
         ) : null}
         {!isTyping && (
           <Pill label="Someone else" icon="person-add-outline" onPress={() => setTyped('')} />

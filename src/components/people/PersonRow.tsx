@@ -12,11 +12,12 @@ import { STATUS_LOOKS } from './statuses';
 export const PersonRow = memo(function PersonRow({ person, lastDate }: Acquaintance): ReactNode {
   const { formats } = useApp();
   const { name, status, photoIds } = person.data;
+  const unbrokenDay = lastDate && formats.shortDay(lastDate).replaceAll(' ', '\u00a0');
   return (
     <ListGroup>
       <ListRow
         title={name}
-        detail={lastDate ? `Last date ${formats.shortDay(lastDate)}` : 'No dates yet'}
+        detail={lastDate ? `Last date ${unbrokenDay}` : 'No dates yet'}
         lines={2}
         leading={<Avatar name={name} tone={pastelFor(person.id)} photoId={photoIds[0]} />}
         trailing={<Chip {...STATUS_LOOKS[status]} />}

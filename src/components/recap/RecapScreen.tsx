@@ -63,7 +63,7 @@ export function RecapScreen(params: { range?: string }): ReactNode {
           <ListGroup>
             <ToggleRow
               title="Show amounts"
-              detail="Names and photos never show"
+              detail="Never names or photos"
               value={showAmounts}
               onChange={setShowAmounts}
             />

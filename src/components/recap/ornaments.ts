@@ -15,10 +15,11 @@ import { drawOutline, faded, fill, stroke } from '../drawing/raster';
 
 type Box = readonly [x: number, y: number, width: number, height: number];
 
+const BLUSH = '#FFA9C4';
 /** The app's backdrop, turned up to hold its own in a feed. */
 const GLOWS = [
   { color: '#FFD9A0', x: 40, y: 0, reach: 900 },
-  { color: '#FFA9C4', x: 1100, y: 300, reach: 880 },
+  { color: BLUSH, x: 1100, y: 300, reach: 880 },
   { color: '#BFA8FA', x: -60, y: 900, reach: 900 },
   { color: '#A3CDF8', x: 1080, y: 1350, reach: 860 },
 ];
@@ -29,6 +30,7 @@ export function drawBackdrop(canvas: SkCanvas): void {
     const glow = fill(color);
     const tints = [1, 0.78, 0.36, 0.08, 0].map((alpha) => faded(color, alpha));
     glow.setShader(Skia.Shader.MakeRadialGradient(vec(x, y), reach, tints, null, TileMode.Clamp));
+    glow.setDither(true);
     canvas.drawCircle(x, y, reach, glow);
   }
 }
@@ -82,7 +84,7 @@ export function drawFace(canvas: SkCanvas, feeling: Feeling): void {
   const { text } = lightTheme.tones[tone];
   const scale = 7;
   placed(canvas, { x: (-FACE.side / 2) * scale, y: -238, scale }, () => {
-    for (const x of [10.5, 37.5]) canvas.drawCircle(x, 26.5, 3.2, fill(faded(text, 0.14)));
+    for (const x of [10.5, 37.5]) canvas.drawCircle(x, 26.5, 3.2, fill(faded(BLUSH, 0.7)));
     drawOutline(canvas, face, stroke(text, FACE.stroke * 0.8));
   });
 }

@@ -2,7 +2,6 @@ import { router } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { datesPerMonth } from '@/domain/stats/chart';
 import { ALL_TIME } from '@/domain/stats/range';
-import type { Action } from '@/ui/Button';
 import { LoadState } from '@/ui/LoadState';
 import { Screen } from '@/ui/Screen';
 import { MonthChart } from './MonthChart';
@@ -17,26 +16,21 @@ export function Stats(): ReactNode {
   const months = useMemo(() => datesPerMonth(dates, range, bounds), [dates, range, bounds]);
   const hasFigures = summary.dates > 0;
   const canChooseRange = dates.length > 0 || range !== ALL_TIME;
-  const recap: Action = {
-    label: 'Recap',
-    icon: 'sparkles-outline',
-    onPress: () => router.navigate({ pathname: '/recap', params: { range } }),
-  };
+  const openRecap = () => router.navigate({ pathname: '/recap', params: { range } });
   return (
     <Screen
       overline="Looking back"
       title="Stats"
       gap="sm"
       toolbar={canChooseRange && <RangePicker range={range} bounds={bounds} onChange={setRange} />}
-      action={hasFigures ? recap : undefined}
       centered={!hasFigures}
     >
       <LoadState {...loading} />
       {hasFigures ? (
         <>
-          <Overview {...summary} />
-          <SpendingSection {...summary} />
+          <Overview {...summary} onRecap={openRecap} />
           <MonthChart months={months} range={range} />
+          <SpendingSection {...summary} />
           <TopPlaces {...summary} />
         </>
       ) : (

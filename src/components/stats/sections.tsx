@@ -1,31 +1,34 @@
 import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { nearestFeeling } from '@/domain/feelings';
+import type { Money } from '@/domain/money/amounts';
 import { formatMoney } from '@/domain/money/writing';
 import { figureOf } from '@/domain/stats/recap';
 import type { Summary } from '@/domain/stats/summary';
 import { counted } from '@/domain/text';
 import { useApp } from '@/state/hooks';
+import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Figures } from '@/ui/Figures';
 import { Column, Divider, Row } from '@/ui/layout';
 import { ProgressBar } from '@/ui/Progress';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { FeelingFace } from '../dates/FeelingFace';
 
 const PLACES_SHOWN = 5;
 
-export function Overview({ dates, people, places, averageFeeling }: Summary): ReactNode {
+export function Overview({
+  dates,
+  people,
+  places,
+  averageFeeling,
+  onRecap,
+}: Summary & { onRecap(): void }): ReactNode {
   if (averageFeeling === undefined) return null;
-  const { value, label } = figureOf(dates, 'date');
   return (
     <Card hero>
-      <Row justify="space-between">
-        <Text variant="title">
-          {value} {label}
-        </Text>
-        <FeelingFace feeling={nearestFeeling(averageFeeling)} />
+      <Row justify="space-between" wrap gap="sm">
+        <Text variant="title">{counted(dates, 'date')}</Text>
+        <Button label="Recap" icon="sparkles-outline" compact onPress={onRecap} />
       </Row>
       <Figures
         items={[
@@ -39,7 +42,6 @@ export function Overview({ dates, people, places, averageFeeling }: Summary): Re
 }
 
 export function SpendingSection({ spending }: Summary): ReactNode {
-  const { locale } = useApp().services.system.region;
   return (
     <Section title="Spending">
       <Card gap="lg">
@@ -51,17 +53,28 @@ export function SpendingSection({ spending }: Summary): ReactNode {
               <Text variant="label" soft>
                 {currency} · {counted(paidDates, 'date')} with spending
               </Text>
-              <Figures
-                items={[
-                  { value: formatMoney({ amount: total, currency }, locale), label: 'total' },
-                  { value: formatMoney({ amount: average, currency }, locale), label: 'average' },
-                ]}
-              />
+              <Row wrap gap="sm">
+                <Sum label="total" amount={total} currency={currency} />
+                <Sum label="average" amount={average} currency={currency} />
+              </Row>
             </Column>
           </Fragment>
         ))}
       </Card>
     </Section>
+  );
+}
+
+/** A long one takes a line of its own, and is not broken in the middle. */
+function Sum({ label, ...money }: Money & { label: string }): ReactNode {
+  const { locale } = useApp().services.system.region;
+  return (
+    <Column accessible gap="none" style={{ minWidth: '47%', maxWidth: '100%' }}>
+      <Text variant="figure">{formatMoney(money, locale)}</Text>
+      <Text variant="caption" soft>
+        {label}
+      </Text>
+    </Column>
   );
 }
 

@@ -1,5 +1,5 @@
 // A recap is made to be posted. It holds every word that its card shows, and no name or photo.
-import { nearestFeeling, type Feeling } from '../feelings';
+import type { Feeling } from '../feelings';
 import type { Formats } from '../formats';
 import { formatMoney } from '../money/writing';
 import { counted, fold } from '../text';
@@ -46,7 +46,7 @@ export function recapOf(summary: Summary, options: RecapOptions): Recap | undefi
     title: range === ALL_TIME ? 'My story so far' : `My ${rangeName(range, formats)}`,
     dates: figureOf(dates, 'date'),
     feeling: {
-      face: nearestFeeling(averageFeeling),
+      face: Math.round(averageFeeling) as Feeling,
       value: `${averageFeeling.toFixed(1)} of 5`,
       label: 'average feeling',
     },

@@ -48,23 +48,23 @@ export function SwitchAccount({ email, other }: { email: string; other: OtherAcc
 
   const footer = (
     <>
+      {unsynced ? (
+        <Notice tone="danger" message={`Erasing would lose ${unsynced} that never synced.`} />
+      ) : (
+        <Notice tone="sage" message="Everything has synced, and stays in that account." />
+      )}
       {canExport && <Button label="Export first" icon="download-outline" onPress={openExport} />}
       <Button label="Erase this phone" variant="danger" onPress={erase} />
     </>
   );
   return (
-    <Screen title="Switch account" gap="none" centered footer={footer}>
+    <Screen title="Switch account" centered footer={footer}>
       <EmptyState
         icon="swap-horizontal-outline"
         tone="cream"
         title="Another account is here"
         message={`The records on this phone belong to ${other.earlierEmail}. They have to be erased before ${email} can sign in.`}
       />
-      {unsynced ? (
-        <Notice tone="danger" message={`Erasing would lose ${unsynced} that never synced.`} />
-      ) : (
-        <Notice tone="sage" message="Everything has synced, and stays in that account." />
-      )}
     </Screen>
   );
 }

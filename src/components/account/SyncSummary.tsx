@@ -11,10 +11,10 @@ import { IconTile } from '@/ui/tiles';
 import { useAttempt } from '@/ui/useAttempt';
 import { useAccount } from './useAccount';
 import { useFetched } from './useFetched';
-import { PHASE_LOOKS, unsyncedInWords, useMomentInWords } from './words';
+import { unsyncedInWords, useMomentInWords, useSyncLook } from './words';
 
 export function SyncSummary(): ReactNode {
-  const { title, icon, tone } = PHASE_LOOKS[useAccount('phase')];
+  const { title, icon, tone } = useSyncLook();
   const lastSyncedAt = useAccount('lastSyncedAt');
   const isRunning = useAccount('linkBlocker') === null;
   const inWords = useMomentInWords();

@@ -1,24 +1,19 @@
 // The ways in to sync and linking, each saying how things stand.
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { counted } from '@/domain/text';
 import { useJournal } from '@/state/journalHooks';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { useLink } from '../partner/useLink';
-import { useAccount } from './useAccount';
-import { PHASE_LOOKS } from './words';
+import { useSyncLook } from './words';
 
 const openPartnerLink = () => router.navigate('/settings/partner');
 
 export function SyncRow(): ReactNode {
-  const { title } = PHASE_LOOKS[useAccount('phase')];
-  const refusedPhotos = useAccount('photos').refused.reduce((sum, { count }) => sum + count, 0);
-  const refused = useAccount('refused').length + refusedPhotos;
   return (
     <ListRow
       title="Cloud sync"
-      detail={refused > 0 ? `${counted(refused, 'item')} couldn't sync` : title}
+      detail={useSyncLook().title}
       lines={2}
       icon="cloud-outline"
       tone="sky"

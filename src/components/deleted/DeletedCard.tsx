@@ -6,10 +6,10 @@ import { bringBack, type DeletedItem } from '@/state/recentlyDeleted';
 import { useEntry } from '@/state/recordHooks';
 import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Chip } from '@/ui/Chip';
 import { Row } from '@/ui/layout';
 import { useOverlays } from '@/ui/Overlays';
 import { Section } from '@/ui/Section';
+import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
 import { RecordExcerpt } from './RecordExcerpt';
 
@@ -35,11 +35,10 @@ export function DeletedCard({ item, onRemove }: DeletedCardProps): ReactNode {
   return (
     <Card padding="lg">
       <RecordExcerpt kind={kind} data={data} inFull={isReplaced} />
-      <Row justify="space-between" wrap gap="sm">
-        <Chip
-          label={`${counted(daysLeft, 'day')} left`}
-          tone={daysLeft <= LAST_DAYS ? 'danger' : 'neutral'}
-        />
+      <Row justify="space-between" gap="sm">
+        <Text variant="caption" soft tone={daysLeft <= LAST_DAYS ? 'danger' : undefined}>
+          {counted(daysLeft, 'day')} left
+        </Text>
         {onRemove && (
           <Row gap="sm">
             <Button label="Bring back" variant="secondary" compact onPress={restore} />

@@ -121,8 +121,8 @@ export function startSyncEngine(host: SyncHost): SyncEngine {
   const subscriptions = [
     records.subscribe((written) => {
       written.forEach(note);
-      if (written.some(({ pending }) => pending)) [pulling, pushing].forEach((l) => l.hurry());
-      moving.wake();
+      if (written.some(({ pending }) => pending)) hurry();
+      else moving.hurry();
       announce();
     }),
     system.online.subscribe(reconnect),

@@ -10,7 +10,7 @@ import { keyOf } from './outbox';
 import { isHeldBack, photoHiddenBy } from './vaultRules';
 
 /** How the last try at one file went. It counts until the server says something new of the photo. */
-export type Attempt = 'sent' | 'failed' | { refusal: string };
+type Attempt = 'sending' | 'sent' | 'failed' | { refusal: string };
 
 /** One photo in one journal. */
 interface Use {
@@ -109,8 +109,10 @@ export class PhotoLedger {
 
   private notePhoto({ journalId, id, data }: LocalRecord): void {
     const use = this.useOf(journalId, id);
-    // News of the thumbnail can cross with the upload of the full size, which still counts.
-    if (data === null || use.attempts.thumb !== 'sent') use.attempts = {};
+    const attempt = data && use.attempts[(data as DataOf<'photo'>).full ? 'full' : 'thumb'];
+    // The echo of this device's own upload is no news.
+    if (attempt === 'sending' || attempt === 'sent') return;
+    use.attempts = {};
     this.unsettled.add(use);
     this.hasNews = true;
   }

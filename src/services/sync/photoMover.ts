@@ -1,6 +1,7 @@
 // Moves photos a few at a time, thumbnails first. One that is refused or keeps failing holds up no
 // other.
 import pLimit from 'p-limit';
+import type { CoupleJournal } from '@/domain/journals';
 import { failedWith, type CloudProblem } from '../backend/backend';
 import { unlessAbandoned } from './contact';
 import type { SyncHost } from './host';
@@ -16,7 +17,6 @@ const REFUSALS = [
   'too_large',
   'not_a_photo',
   'not_found',
-  'journal_closed',
   'invalid_request',
 ] as const;
 
@@ -34,6 +34,8 @@ function refusalOf({ attempts, size }: Transfer): string | undefined {
   return typeof attempt === 'object' ? attempt.refusal : undefined;
 }
 
+const isDue = (transfer: Transfer): boolean => transfer.isReady && !refusalOf(transfer);
+
 function progressOf(transfers: Transfer[]): PhotoProgress {
   const count = (matches: (transfer: Transfer) => boolean) =>
     new Set(transfers.filter(matches).map(({ id }) => id)).size;
@@ -49,7 +51,7 @@ function progressOf(transfers: Transfer[]): PhotoProgress {
 }
 
 function nextRound(transfers: Transfer[]): Transfer[] {
-  const due = transfers.filter((transfer) => transfer.isReady && !refusalOf(transfer));
+  const due = transfers.filter(isDue);
   const untried = due.filter(({ attempts, size }) => attempts[size] !== 'failed');
   // Once all that is left has failed, each gets another turn.
   if (untried.length === 0) due.forEach(({ attempts, size }) => delete attempts[size]);
@@ -61,28 +63,23 @@ function nextRound(transfers: Transfer[]): Transfer[] {
 export class PhotoMover {
   progress = NO_PHOTOS_MOVING;
   private transfers: Transfer[] = [];
+  private readonly moved = new Set<Transfer>();
+  private plannedFor: readonly CoupleJournal[] = [];
 
   constructor(
     private readonly host: SyncHost,
     private readonly ledger: PhotoLedger,
   ) {}
 
-  /** Works out what has to move, and removes the plain files of photos that went to the vault. */
+  /** A full look is taken only on news, since a new device has thousands of photos to go. */
   async plan(): Promise<void> {
-    const { host, ledger } = this;
-    if (!ledger.hasNews && this.transfers.length === 0) return;
-    ledger.hasNews = false;
-    try {
-      const here = await host.photos.list();
-      for (const id of ledger.hidden()) {
-        if (here.thumb.has(id) || here.full.has(id)) await host.photos.remove(id);
-      }
-      this.transfers = ledger.transfers(here);
-      this.progress = progressOf(this.transfers);
-    } catch (error) {
-      ledger.hasNews = true;
-      throw error;
+    this.transfers = this.transfers.filter((transfer) => !this.moved.has(transfer));
+    // A photo that came down for one journal may now have to go up for another.
+    const hasJustFinished = this.moved.size > 0 && !this.transfers.some(isDue);
+    if (this.ledger.hasNews || hasJustFinished || this.plannedFor !== this.host.journals()) {
+      await this.planAfresh();
     }
+    this.progress = progressOf(this.transfers);
   }
 
   async moveSome(signal: AbortSignal): Promise<Next> {
@@ -103,25 +100,42 @@ export class PhotoMover {
     return 'again';
   }
 
+  /** Also removes the plain files of photos that went to the vault. */
+  private async planAfresh(): Promise<void> {
+    const { host, ledger } = this;
+    const here = await host.photos.list();
+    ledger.hasNews = false;
+    this.plannedFor = host.journals();
+    this.transfers = ledger.transfers(here);
+    this.moved.clear();
+    for (const id of ledger.hidden()) {
+      if (here.thumb.has(id) || here.full.has(id)) await host.photos.remove(id);
+    }
+  }
+
   private async move(transfer: Transfer, signal: AbortSignal): Promise<void> {
     const { journalId, id, size, direction, attempts } = transfer;
     const { photos } = this.host;
     const session = await this.host.session();
     if (direction === 'up') {
-      await session.upload({ journalId, id, size }, await photos.read(id, size));
+      attempts[size] = 'sending';
+      const bytes = await photos.read(id, size);
+      await session.upload({ journalId, id, size }, bytes).catch((error: unknown) => {
+        // A closed journal turns down only the photos of an edit that is itself listed as refused.
+        if (!failedWith(error, 'journal_closed')) throw error;
+      });
       attempts[size] = 'sent';
     } else {
       const bytes = await session.download({ id, size });
       if (!signal.aborted && !this.ledger.hidden().has(id)) await photos.write(id, size, bytes);
     }
+    this.moved.add(transfer);
   }
 
   /** With the account's storage full, sending the rest of that size would only use up data. */
   private refuse(refused: Transfer, { code, message }: CloudProblem): void {
     const isAlike = ({ direction, size }: Transfer) => direction === 'up' && size === refused.size;
     const affected = code === 'storage_full' ? this.transfers.filter(isAlike) : [refused];
-    // A closed journal turns down only the photos of an edit that is itself listed as refused.
-    const outcome = code === 'journal_closed' ? 'sent' : { refusal: message };
-    for (const { attempts, size } of affected) attempts[size] = outcome;
+    for (const { attempts, size } of affected) attempts[size] = { refusal: message };
   }
 }

@@ -25,7 +25,6 @@ async function pullPage(
   );
   if (!page) return 'again';
   const receivedAt = system.now();
-  const journals = host.journals();
 
   await contact.inTurn(async () => {
     if (signal.aborted) return;
@@ -46,9 +45,8 @@ async function pullPage(
   });
 
   // A server that is shutting down answers at once with nothing, and must not be asked in a spin.
-  const hadNews = page.cursor !== since || host.journals() !== journals;
   const wasCutShort = waitSeconds > 0 && receivedAt - sentAt < SHORTEST_HONEST_WAIT_MS;
-  return wasCutShort && !hadNews ? 'pause' : 'again';
+  return wasCutShort && page.cursor === since ? 'pause' : 'again';
 }
 
 export async function pull(

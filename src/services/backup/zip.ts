@@ -1,0 +1,83 @@
+// ZIP files of any size, one entry in memory at a time.
+import {
+  ERR_ENCRYPTED,
+  Reader,
+  Uint8ArrayReader,
+  Uint8ArrayWriter,
+  ZipReader,
+  ZipWriter,
+} from '@zip.js/zip.js';
+import { damaged, hasPassword, MEGABYTE, notAZip, oversized } from '@/domain/backup/refusals';
+import { hasSignature } from '@/domain/photos';
+import { Problem } from '@/domain/problem';
+import type { PickedFile, WriteFile } from '../device/documents';
+
+const ZIP_SIGNATURE = [0x50, 0x4b];
+// The list of entries is the one thing that is read in a single piece.
+const MAX_DIRECTORY_BYTES = 96 * MEGABYTE;
+
+export type AddEntry = (path: string, bytes: Uint8Array) => Promise<unknown>;
+
+export interface ZipEntry {
+  path: string;
+  /** Once unpacked. `read` rejects rather than give more. */
+  size: number;
+  read(options: { checkCrc32: boolean }): Promise<Uint8Array>;
+}
+
+/** Entries are stored as they are: JPEGs don't shrink, and a phone compresses slowly. */
+export function zipOf(fill: (add: AddEntry) => Promise<void>): WriteFile {
+  return async (append) => {
+    const output = new WritableStream<Uint8Array>({ write: (bytes) => append(bytes) });
+    const zip = new ZipWriter(output, { level: 0, useWebWorkers: false });
+    await fill((path, bytes) => zip.add(path, new Uint8ArrayReader(bytes)));
+    await zip.close();
+  };
+}
+
+class PickedFileReader extends Reader<PickedFile> {
+  constructor(private readonly file: PickedFile) {
+    super(file);
+    this.size = file.size;
+  }
+
+  override async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
+    const available = Math.max(0, Math.min(length, this.size - offset));
+    if (available > MAX_DIRECTORY_BYTES) throw oversized('it lists too many files');
+    return this.file.read(offset, available).catch((cause: unknown) => {
+      throw new Problem("Couldn't read that file. Save it to this phone, then try again.", {
+        cause,
+      });
+    });
+  }
+}
+
+function refusalFor(error: unknown, how: string): Problem {
+  if (error instanceof Problem) return error;
+  return (error as Error).message === ERR_ENCRYPTED ? hasPassword() : damaged(how);
+}
+
+/** The files of a ZIP, by its central directory. */
+export async function* entriesOf(file: PickedFile): AsyncGenerator<ZipEntry> {
+  const reader = new PickedFileReader(file);
+  const start = await reader.readUint8Array(0, ZIP_SIGNATURE.length);
+  if (!hasSignature(start, ZIP_SIGNATURE)) throw notAZip();
+  // Zipping tools disagree on details. Checksums vouch for the bytes, and no path is written to.
+  const zip = new ZipReader(reader, { strictness: 'tolerant', useWebWorkers: false });
+  try {
+    for await (const entry of zip.getEntriesGenerator()) {
+      if (entry.directory) continue;
+      const path = entry.filename.replaceAll('\\', '/');
+      yield {
+        path,
+        size: entry.uncompressedSize,
+        read: (options) =>
+          entry.getData(new Uint8ArrayWriter(), options).catch((error: unknown) => {
+            throw refusalFor(error, `${path} can't be unpacked`);
+          }),
+      };
+    }
+  } catch (error) {
+    throw refusalFor(error, 'the ZIP is incomplete or broken');
+  }
+}

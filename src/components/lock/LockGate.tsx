@@ -90,7 +90,7 @@ function LostPin(): ReactNode {
       <EmptyState
         {...LOCK_LOOK}
         title="Your app lock is off"
-        message="A PIN doesn't come along when a phone is restored or replaced. Your journal is all here."
+        message="Your PIN didn't come along when this phone was restored or set up. Your journal is all here."
         action={{ label: 'Choose a new PIN', onPress: () => setIsChoosing(true) }}
       />
     </Screen>

@@ -25,10 +25,10 @@ export function LockSettings(): ReactNode {
   const leave = () => setStep(undefined);
 
   // A check that was passed must not wait around for whoever picks the phone up next.
-  useEffect(
-    () => services.system.presence.subscribe((now) => now === 'background' && setStep(undefined)),
-    [services],
-  );
+  useEffect(() => {
+    if (step !== 'newPin') return undefined;
+    return services.system.presence.subscribe((now) => now === 'background' && setStep(undefined));
+  }, [services, step]);
 
   const afterPin = (reason: string, work: () => Promise<void>) =>
     setStep({ reason, onPass: () => run(work).then(leave) });
@@ -74,14 +74,14 @@ export function LockSettings(): ReactNode {
       <EmptyState
         {...LOCK_LOOK}
         title={enabled ? 'For your eyes only' : 'Keep it to yourself'}
-        message="With the lock on, Fondays asks for your PIN when it opens, and after a minute away."
+        message="The lock asks for your PIN when Fondays opens, and after a minute away."
       />
       <ListGroup>
         <ToggleRow {...LOCK_LOOK} title="App lock" value={enabled} onChange={switchLock} />
         {pinLength !== null && (hasBiometrics || biometrics) && (
           <ToggleRow
             title="Face or fingerprint"
-            detail="Any that is saved on this phone opens the app and the vault"
+            detail="Any that this phone knows"
             icon="finger-print-outline"
             tone="sky"
             value={biometrics}

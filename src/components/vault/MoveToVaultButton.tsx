@@ -1,9 +1,10 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useApp } from '@/state/hooks';
-import { useCanEdit } from '@/state/journalHooks';
+import { useShownJournal } from '@/state/journalHooks';
 import { useLockStatus } from '@/state/lock/hooks';
-import { IconButton } from '@/ui/Button';
+import { useVault } from '@/state/vault/hooks';
+import { Button } from '@/ui/Button';
 import { useOverlays } from '@/ui/Overlays';
 import { useAttempt } from '@/ui/useAttempt';
 import { usePartnerIn } from './usePartnerIn';
@@ -13,7 +14,9 @@ export function MoveToVaultButton(props: { photoId: string; journalId: string })
   const { vault } = useApp().privacy;
   const hasPin = useLockStatus().pinLength !== null;
   const partner = usePartnerIn(journalId);
-  const isPast = !useCanEdit(journalId);
+  const shown = useShownJournal();
+  const isPast = shown?.id === journalId && shown.linkState === 'unlinked';
+  const { isSyncOn, isCodeSaved } = useVault();
   const { ask, toast } = useOverlays();
   const { run, busy } = useAttempt();
   const waitingForPin = useRef<string>(undefined);
@@ -31,12 +34,15 @@ export function MoveToVaultButton(props: { photoId: string; journalId: string })
   }, [isFocused]);
 
   async function confirm(): Promise<void> {
-    const elsewhere = partner
-      ? ` It leaves ${partner}'s journal too.`
-      : isPast && ' Whoever shared this past journal keeps their own copy.';
+    const consequences = [
+      'It goes from everywhere else in your journal, and opens only with your PIN.',
+      partner && `It leaves ${partner}'s journal too.`,
+      isPast && "The other person's copy of a past journal doesn't change.",
+      isSyncOn && !isCodeSaved && 'It stays on this phone until your vault has its recovery code.',
+    ];
     const isSure = await ask({
       title: 'Move this photo to your vault?',
-      message: `It goes from everywhere else in your journal, and opens only with your PIN.${elsewhere || ''}`,
+      message: consequences.filter(Boolean).join(' '),
       answers: [{ value: true, label: 'Move to vault', variant: 'primary' }],
     });
     if (!isSure) return;
@@ -46,11 +52,12 @@ export function MoveToVaultButton(props: { photoId: string; journalId: string })
   }
 
   return (
-    <IconButton
+    <Button
+      compact
       label="Move to vault"
       icon="lock-closed-outline"
       variant="onPhoto"
-      disabled={busy}
+      busy={busy}
       onPress={confirm}
     />
   );

@@ -8,7 +8,7 @@ import { useOverlays } from '@/ui/Overlays';
 const WHY_STRANDED = {
   title: "The key isn't on this phone",
   message:
-    "A key doesn't come along when a phone is restored or replaced. If you still have the old phone, turn on cloud sync there and save a recovery code, or export your vault from it. The sealed photos stay here untouched, and you can add new ones.",
+    "It didn't come along when this phone was restored or set up. If you still have the old phone, turn on cloud sync there and save a recovery code, or export your vault from it. The sealed photos stay here untouched, and you can add new ones.",
   answers: [],
   dismissLabel: 'OK',
 };

@@ -3,6 +3,9 @@ import { createVault, type Vault } from '../vault/vault';
 import { openLock, type Lock } from './lock';
 import { createNotes } from './notes';
 
+// Catching up may read every record, so the first screen's reads go first.
+const CATCH_UP_AFTER_MS = 300;
+
 export interface Privacy {
   lock: Lock;
   vault: Vault;
@@ -34,7 +37,9 @@ export async function openPrivacy(core: Core): Promise<Privacy> {
       core.onClose(lock.status.subscribe(guardScreen));
       core.onClose(vault.door.status.subscribe(guardScreen));
       // What can't be done now is done at the next launch.
-      void Promise.allSettled([lock.lookForLostPin(), vault.resume()]);
+      void Promise.allSettled([lock.lookForLostPin(), vault.start()]);
+      const timer = setTimeout(() => vault.catchUp().catch(() => undefined), CATCH_UP_AFTER_MS);
+      core.onClose(() => clearTimeout(timer));
     },
   };
 }

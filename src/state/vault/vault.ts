@@ -29,8 +29,10 @@ export interface Vault extends Pick<Shelf, 'list' | 'read' | 'remove'>, Pick<Cam
   moveOut(id: string, destination: Destination): Promise<void>;
   /** Takes the account's key, then seals what this phone already had under it. */
   enterCode(typed: string): Promise<void>;
-  /** Finishes what the last run left half done, and from then on follows the records. */
-  resume(): Promise<void>;
+  /** Takes in what was picked while the app was gone, and from then on follows the records. */
+  start(): Promise<void>;
+  /** Finishes what the last run left half done. */
+  catchUp(): Promise<void>;
 }
 
 export function createVault(core: Core, notes: Notes): Vault {
@@ -131,9 +133,10 @@ export function createVault(core: Core, notes: Notes): Vault {
       await keys.takeCode(typed);
       await sealUnderAccountKey();
     },
-    async resume() {
+    start() {
       core.onClose(records.subscribe(follow));
-      await Promise.all([importRecovered(), inTurn(finishMoves), sealUnderAccountKey()]);
+      return importRecovered();
     },
+    catchUp: () => inTurn(finishMoves).then(sealUnderAccountKey),
   };
 }

@@ -87,13 +87,13 @@ export async function openArchive(
 ): Promise<Archive> {
   const contentsEntry = await findContents(file);
   const folder = contentsEntry.path.slice(0, -CONTENTS_PATH.length);
-  const contents = parseContents(await contentsEntry.read({ checkCrc32: true }));
+  const contents = parseContents(await contentsEntry.read({ checkSignature: true }));
 
   async function readPhoto(path: string, entry: ZipEntry): Promise<Uint8Array> {
     if (entry.size > LIMITS.photoBytes) {
       throw refusal.oversized(`${path} is over ${LIMITS.photoBytes / MEGABYTE} MB`);
     }
-    const bytes = await entry.read({ checkCrc32: false });
+    const bytes = await entry.read({ checkSignature: false });
     if ((await checksum(crypto, bytes)) !== contents.checksums[path]) {
       throw refusal.damaged(`${path} has changed since the export`);
     }

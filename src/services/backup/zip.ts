@@ -1,4 +1,5 @@
-// ZIP files of any size, one entry in memory at a time.
+// ZIP files of any size, one entry in memory at a time. This build of zip.js is plain JavaScript, and
+// its version is pinned: later ones hold an `import()` of a variable, which Hermes cannot compile.
 import {
   ERR_ENCRYPTED,
   Reader,
@@ -6,7 +7,7 @@ import {
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
-} from '@zip.js/zip.js';
+} from '@zip.js/zip.js/lib/zip-core-native.js';
 import { damaged, hasPassword, MEGABYTE, notAZip, oversized } from '@/domain/backup/refusals';
 import { hasSignature } from '@/domain/photos';
 import { Problem } from '@/domain/problem';
@@ -22,7 +23,7 @@ export interface ZipEntry {
   path: string;
   /** Once unpacked. `read` rejects rather than give more. */
   size: number;
-  read(options: { checkCrc32: boolean }): Promise<Uint8Array>;
+  read(options: { checkSignature: boolean }): Promise<Uint8Array>;
 }
 
 /** Entries are stored as they are: JPEGs don't shrink, and a phone compresses slowly. */
@@ -62,8 +63,7 @@ export async function* entriesOf(file: PickedFile): AsyncGenerator<ZipEntry> {
   const reader = new PickedFileReader(file);
   const start = await reader.readUint8Array(0, ZIP_SIGNATURE.length);
   if (!hasSignature(start, ZIP_SIGNATURE)) throw notAZip();
-  // Zipping tools disagree on details. Checksums vouch for the bytes, and no path is written to.
-  const zip = new ZipReader(reader, { strictness: 'tolerant', useWebWorkers: false });
+  const zip = new ZipReader(reader, { useWebWorkers: false });
   try {
     for await (const entry of zip.getEntriesGenerator()) {
       if (entry.directory) continue;

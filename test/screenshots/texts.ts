@@ -15,8 +15,10 @@ export function textsInView(page) {
       const box = element.getBoundingClientRect();
       const [x, y] = [line.left + 2, line.top + line.height / 2];
       if (document.elementFromPoint(x, y) !== element) continue;
+      const last = Math.min(line.right, box.right) - 2;
+      const end = document.elementFromPoint(last, y) === element ? last : x;
       const { color } = getComputedStyle(element);
-      found.push({ text, x, y, end: Math.min(line.right, box.right) - 2, right: box.right, color });
+      found.push({ text, x, y, end, right: box.right, color });
     }
     return found;
   });
@@ -38,7 +40,7 @@ export async function contrasts(page) {
   const ground = sharp(await page.screenshot({ style, scale: 'css' })).removeAlpha();
   const { data, info } = await ground.raw().toBuffer({ resolveWithObject: true });
   return texts.flatMap(({ text, x, end, y, color }) =>
-    [x, Math.min(end, info.width - 1)].map((at) => {
+    [x, end].map((at) => {
       const offset = (Math.floor(y) * info.width + Math.floor(at)) * 3;
       const behind = [...data.subarray(offset, offset + 3)];
       const [r, g, b, alpha = 1] = color.match(/[\d.]+/g).map(Number);

@@ -39,9 +39,6 @@ function useExportSummary(): ExportSummary | undefined {
   return summary;
 }
 
-const notHereYet = (count: number): string =>
-  `${counted(count, "photo hasn't", "photos haven't")} reached this phone yet`;
-
 export function ExportScreen(): ReactNode {
   const app = useApp();
   const { ask } = useOverlays();
@@ -55,13 +52,14 @@ export function ExportScreen(): ReactNode {
       exportBackup(app, {
         withVault,
         onProgress,
-        renderPage: (contents) => renderPage(contents, app.formats),
+        renderPage: (contents) => renderPage(contents, app.services.system.region),
       }),
     );
     if (!leftOut) return;
     void ask({
       title: `Exported without ${counted(leftOut, 'photo')}`,
-      message: `${notHereYet(leftOut)}. Let cloud sync finish, then export again.`,
+      message:
+        "A photo is left out if it hasn't reached this phone yet, or can't be opened here. Let cloud sync finish, then export again.",
       answers: [],
       dismissLabel: 'OK',
     });
@@ -103,7 +101,7 @@ export function ExportScreen(): ReactNode {
         <Notice
           tone="cream"
           icon="cloud-download-outline"
-          message={`${notHereYet(summary.absentPhotos)}, and would be left out.`}
+          message={`${counted(summary.absentPhotos, "photo hasn't", "photos haven't")} reached this phone yet, and would be left out.`}
         />
       ) : null}
       {summary?.isDamaged && (

@@ -23,11 +23,12 @@ export function pathOf(album: Album, id: string, size: PhotoSize): string {
 
 /** A kind from a later release is kept without being shown, as when it comes by sync. */
 const laterKind = change.extend({
-  kind: z.string().regex(/^\w{1,40}$/),
   data: z.looseObject({ photoIds: z.array(field.uuid).optional() }),
 });
 
-const record = z.looseObject({ kind: z.string() }).transform((given, context): Revision => {
+const kind = z.string().regex(/^[a-z]\w*$/, 'Not a kind of record');
+
+const record = z.looseObject({ kind }).transform((given, context): Revision => {
   const checked = (!isKind(given.kind) && laterKind.safeParse(given).data) || checkChange(given);
   if ('status' in checked) {
     context.addIssue(checked.reason ?? '');
@@ -37,9 +38,10 @@ const record = z.looseObject({ kind: z.string() }).transform((given, context): R
   return revision;
 });
 
-const label = z.object({ app: z.literal(LABEL.app), format: z.int().positive() });
+const label = z.object({ app: z.literal(LABEL.app), format: z.unknown() });
 
 const contents = label.extend({
+  format: z.literal(LABEL.format),
   exportedAt: field.instant,
   mode: z.enum(['couple', 'single']).nullable(),
   journals: z.array(
@@ -67,9 +69,9 @@ export function encodeContents(given: Contents): Uint8Array {
 
 export function parseContents(bytes: Uint8Array): Contents {
   const json = parseJson(bytes);
-  const format = label.safeParse(json).data?.format;
-  if (!format) throw notABackup();
-  if (format > LABEL.format) throw tooNew();
+  const labelled = label.safeParse(json).data;
+  if (!labelled) throw notABackup();
+  if (Number(labelled.format) > LABEL.format) throw tooNew();
   const { data, error } = contents.safeParse(json);
   if (error) throw damaged(`${CONTENTS_PATH} has a fault (${describeIssue(error)})`);
 

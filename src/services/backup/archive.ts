@@ -21,7 +21,7 @@ export type OnProgress = (done: number, total: number) => Promise<void> | void;
 
 export interface PhotoFile {
   path: string;
-  /** Null if it isn't on this phone. */
+  /** Null if this phone lacks it or can't open it. */
   read(): Promise<Uint8Array | null>;
 }
 

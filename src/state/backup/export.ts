@@ -3,7 +3,7 @@ import { BACKUP_LIMITS, MEGABYTE } from '@/domain/backup/refusals';
 import { exportable, isCounted, photosUsedBy } from '@/domain/backup/selection';
 import { localDay, toInstant } from '@/domain/days';
 import { PERSONAL } from '@/domain/journals';
-import { PHOTO_SIZES, type PhotoSize } from '@/domain/photos';
+import { PHOTO_SIZES } from '@/domain/photos';
 import { Problem } from '@/domain/problem';
 import { counted } from '@/domain/text';
 import type { OnProgress, PhotoFile } from '@/services/backup/archive';
@@ -50,11 +50,6 @@ async function gather(app: Fondays, withVault: boolean): Promise<Contents> {
 }
 
 function photoFilesOf({ photos, privacy }: Fondays, contents: Contents): PhotoFile[] {
-  const readPlain = (id: string, size: PhotoSize) =>
-    photos.read(id, size).catch(async (error: unknown) => {
-      if ((await photos.list())[size].has(id)) throw error;
-      return null;
-    });
   const plainIds = photosUsedBy(contents.records);
   return PHOTO_SIZES.flatMap((size) => [
     ...contents.vault.map(({ id }) => ({
@@ -63,7 +58,7 @@ function photoFilesOf({ photos, privacy }: Fondays, contents: Contents): PhotoFi
     })),
     ...plainIds.map((id) => ({
       path: pathOf('photos', id, size),
-      read: () => readPlain(id, size),
+      read: () => photos.read(id, size).catch(() => null),
     })),
   ]);
 }
@@ -92,7 +87,7 @@ export async function surveyExport(app: Fondays): Promise<ExportSummary> {
   };
 }
 
-/** Hands one ZIP to the share sheet, and gives the number of photos that weren't here to go in. */
+/** Hands one ZIP to the share sheet, and gives the number of photos that it had to leave out. */
 export async function exportBackup(
   app: Fondays,
   { withVault, renderPage, onProgress }: ExportOptions,

@@ -4,7 +4,8 @@ import { localDay } from '@/domain/days';
 import type { Formats } from '@/domain/formats';
 import { questionById } from '@/domain/game/questions';
 import { otherSeat, SEATS } from '@/domain/journals';
-import { rulesOf, type DataOf, type Kind } from '@/domain/records/kinds';
+import { formatSpent } from '@/domain/money/writing';
+import { kinds, rulesOf, type DataOf, type Kind } from '@/domain/records/kinds';
 import { photoIdsOf, type Revision } from '@/domain/records/record';
 import { gameRecordId } from '@/domain/sync/secrecy';
 import { capitalised } from '@/domain/text';
@@ -28,6 +29,7 @@ export interface PageCard {
 
 export interface PageContext {
   formats: Formats;
+  locale: string;
   /** What each seat and record id of the journal is called. */
   names: Map<string, string>;
   photosFor(ids: string[]): PagePhoto[];
@@ -35,9 +37,14 @@ export interface PageContext {
 
 const DAY_OR_MOMENT = /^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/;
 
+const spending = kinds.dateLog.schema.pick({ spent: true, currency: true });
+
 /** Fields that read badly as "Label: value". */
-const PHRASES: Record<string, (data: Record<string, unknown>) => string> = {
-  spent: ({ spent, currency }) => (Number(spent) > 0 ? `${spent} ${currency}` : ''),
+const PHRASES: Record<string, (data: Record<string, unknown>, locale: string) => string> = {
+  spent: (data, locale) => {
+    const money = spending.safeParse(data).data;
+    return (money && formatSpent(money, locale)) ?? '';
+  },
   currency: () => '',
   feeling: ({ feeling }) => `Felt ${feeling} of 5`,
   status: ({ status }) => capitalised(`${status}`),

@@ -2,7 +2,7 @@ import Mustache from 'mustache';
 import { pathOf, type Album, type Contents } from '@/domain/backup/format';
 import { coupleOf } from '@/domain/backup/selection';
 import { daysTogether, localDay } from '@/domain/days';
-import type { Formats } from '@/domain/formats';
+import { formatsFor, type Region } from '@/domain/formats';
 import { nameAt, PERSONAL, SEATS } from '@/domain/journals';
 import { isKind, KINDS, PROFILE_ID, rulesOf, type DataOf, type Kind } from '@/domain/records/kinds';
 import type { Revision } from '@/domain/records/record';
@@ -44,7 +44,8 @@ function cardsOf(records: Revision[], context: PageContext): PageCard[] {
   });
 }
 
-function journalView(contents: Contents, id: string, formats: Formats) {
+function journalView(contents: Contents, id: string, region: Region) {
+  const formats = formatsFor(region);
   const all = contents.records.filter(({ journalId }) => journalId === id);
   const live = all.filter(({ deletedAt }) => !deletedAt);
   const deleted = all.filter(({ deletedAt }) => deletedAt);
@@ -52,7 +53,7 @@ function journalView(contents: Contents, id: string, formats: Formats) {
   const couple = coupleOf(live, id);
   const names = namesIn(live, couple);
   const photosFor = (ids: string[]) => photosIn(contents, 'photos', ids);
-  const context = { formats, names, photosFor };
+  const context = { formats, locale: region.locale, names, photosFor };
   const closedAt = contents.journals.find((journal) => journal.id === id)?.closedAt;
   const days = couple && daysTogether(couple.startDate, localDay(closedAt ?? contents.exportedAt));
 
@@ -86,13 +87,13 @@ function journalView(contents: Contents, id: string, formats: Formats) {
 }
 
 /** The page that shows a backup in any browser. It has no script and asks the network for nothing. */
-export function renderPage(contents: Contents, formats: Formats): string {
+export function renderPage(contents: Contents, region: Region): string {
   const inUse = new Set(contents.records.map(({ journalId }) => journalId));
   const ids = [...contents.journals.map(({ id }) => id).reverse(), PERSONAL];
   const vaultIds = contents.vault.map(({ id }) => id);
   const view = {
-    exportedOn: formats.day(localDay(contents.exportedAt)),
-    journals: ids.filter((id) => inUse.has(id)).map((id) => journalView(contents, id, formats)),
+    exportedOn: formatsFor(region).day(localDay(contents.exportedAt)),
+    journals: ids.filter((id) => inUse.has(id)).map((id) => journalView(contents, id, region)),
     vault: photosIn(contents, 'vault', vaultIds),
   };
   return Mustache.render(PAGE, view, PARTS);

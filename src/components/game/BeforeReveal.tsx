@@ -20,7 +20,7 @@ function describe({ state, toPlay, onOnePhone }: Round, partner: string): string
   if (onOnePhone) return 'One answer is sealed. Pass the phone over for the other.';
   return toPlay.length > 0
     ? `${partner} has answered. Add yours to open both.`
-    : `Both open once ${partner} has answered.`;
+    : `Both answers open once ${partner} has played.`;
 }
 
 /** The two envelopes, and what this phone can do about them. */
@@ -29,7 +29,9 @@ export function BeforeReveal({ round }: { round: Round }): ReactNode {
   const { me, other } = usePlayers();
   const { state, sides, onOnePhone } = round;
   const own = sides[me.seat].words;
-  const isWaiting = !readOnly && state === 'waiting' && (onOnePhone || sides[me.seat].submitted);
+  const isWaiting = !readOnly && state === 'waiting';
+  const unanswered = isWaiting && onOnePhone ? 'Waiting' : 'Not answered';
+  const buttons = !readOnly && <TurnButtons round={round} />;
   return (
     <>
       <Row align="flex-start">
@@ -40,18 +42,19 @@ export function BeforeReveal({ round }: { round: Round }): ReactNode {
               {name}
             </Text>
             <Text variant="caption" soft centered>
-              {sides[seat].submitted ? 'Sealed' : 'Not answered'}
+              {sides[seat].submitted ? 'Sealed' : unanswered}
             </Text>
           </Column>
         ))}
       </Row>
+      {!own && buttons}
       <Column gap="xs" role="status">
-        {isWaiting && (
+        {isWaiting && own && (
           <Text variant="heading" centered>
             Waiting
           </Text>
         )}
-        <Text soft centered>
+        <Text variant={own ? 'body' : 'caption'} soft centered>
           {readOnly ? 'This round was never finished.' : describe(round, other.name)}
         </Text>
       </Column>
@@ -62,7 +65,7 @@ export function BeforeReveal({ round }: { round: Round }): ReactNode {
           <OwnWords label="You guessed" text={own.guess} />
         </Column>
       )}
-      {!readOnly && <TurnButtons round={round} />}
+      {own && buttons}
     </>
   );
 }

@@ -74,9 +74,11 @@ export function PlanCard({ plan, preview }: PlanCardProps): ReactNode {
 function Fact({ icon, text }: { icon: IconName; text: string }): ReactNode {
   if (!text) return null;
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="flex-start">
       <Icon name={icon} soft />
-      <Text>{text}</Text>
+      <Column fill>
+        <Text>{text}</Text>
+      </Column>
     </Row>
   );
 }

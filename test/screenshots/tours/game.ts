@@ -1,8 +1,9 @@
 import { roundRecords } from '../../../dev/sample/rounds';
+import { linkCouple } from '../../browser/support/linking';
 import { daysFromToday } from '../../browser/support/phone';
 import { LONGEST, LONGEST_COUPLE } from '../longest';
 
-export default async function ({ open, stop }) {
+export default async function ({ open, stop, cloud }) {
   const phone = await open({ seed: { sample: true } });
   await phone.text('On this day').scrollIntoViewIfNeeded();
   await stop(phone, 'on-home');
@@ -26,6 +27,16 @@ export default async function ({ open, stop }) {
   await stop(phone, 'marked');
   await phone.page.mouse.wheel(0, 700);
   await stop(phone, 'history');
+
+  const { owner, partner } = await linkCouple(open, cloud);
+  await owner.tap('Game', 'Answer');
+  await owner.fill({ 'Your answer': 'The one from our first trip', 'Your guess': 'The blue one' });
+  await owner.tap('Submit');
+  await owner.sees('You said');
+  await stop(owner, 'linked-waiting');
+  await partner.tap('Game');
+  await partner.sees('Alex has answered. Add yours');
+  await stop(partner, 'linked-turn');
 
   const turn = { answer: LONGEST.answer, guess: LONGEST.otherName };
   const records = roundRecords(daysFromToday(-1), 'q123', [turn, turn]);

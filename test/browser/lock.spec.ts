@@ -70,6 +70,11 @@ test('a link lands after the PIN, and nothing private is drawn before it', async
   await beAwayFor(phone, '01:00');
   await phone.sees('Fondays is locked');
   expect(await phone.page.evaluate(() => window.wasDrawn)).toBe(false);
+
+  await phone.launch('/invite/ABCDE-FGHJK');
+  await phone.seesNo('ABCDE-FGHJK');
+  await enterPin(phone);
+  await phone.sees('ABCDE-FGHJK');
 });
 
 test('a draft and its chosen photos survive 90 seconds in the picker', async ({ openPhone }) => {

@@ -1,9 +1,10 @@
 import { readdir, readFile } from 'node:fs/promises';
 import path from 'node:path';
 import { hasSignature, SEALED_SIGNATURE } from '@/domain/photos';
+import { dateWith, drawn, person, singleWith } from './support/dating';
 import { expect, test } from './support/fixtures';
 import { linkCouple, secondDevice, signIn, synced } from './support/linking';
-import { COUPLE, daysFromToday, PROFILE } from './support/phone';
+import { COUPLE, daysFromToday } from './support/phone';
 import { jpeg } from './support/pictures';
 import { choosePin, enterPin } from './support/pin';
 
@@ -18,8 +19,12 @@ const seed = { couple: COUPLE, records: [memory] };
 const sortOf = (bytes) =>
   hasSignature(bytes, SEALED_SIGNATURE) && !bytes.includes('JFIF\0') ? 'sealed' : 'readable';
 const sealed = (photos) => Array(2 * photos).fill('sealed');
+const readable = (photos) => Array(2 * photos).fill('readable');
 const onPhone = async (phone) => [...(await phone.files()).values()].map(sortOf);
 const photoIdsOn = async (phone) => [...(await phone.files()).keys()].map((n) => n.split('.')[0]);
+// A file may go between being listed and being read.
+const comesToHold = (phone, sorts) =>
+  expect(async () => expect(await onPhone(phone)).toEqual(sorts)).toPass();
 const showsPhotos = (phone, count) => expect.poll(() => phone.photosShown()).toHaveLength(count);
 
 /** The server is shared with other tests, so only the files of these photos count. */
@@ -29,16 +34,29 @@ async function onServer({ settings: { MEDIA_DIR } }, photoIds) {
   return Promise.all(ours.map((name) => readFile(path.join(MEDIA_DIR, name)).then(sortOf, String)));
 }
 
-async function importPhotos(phone, ...colors) {
+async function recapOf(phone) {
+  await phone.launch('/recap?range=2025-05');
+  await drawn(phone, /1 date/);
+  const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share')]);
+  return readFile(await file.path());
+}
+
+async function importPhoto(phone, color) {
   await phone.tap('Add photos');
-  await phone.pick('Choose photos', await Promise.all(colors.map((color) => jpeg({ color }))));
+  await phone.pick('Choose photos', [await jpeg({ color })]);
   await expect(phone.control('Add photos')).toBeVisible();
 }
 
 test('Acceptance 10: a photo moved to the vault is gone from Memories and from a new recap', async ({
   openPhone,
 }) => {
-  const phone = await openPhone({ seed, path: '/memories' });
+  const date = dateWith('Noor', { date: '2025-05-31', place: 'The pier' });
+  const withoutPhotos = singleWith(person('Noor'), date);
+  const records = [memory, person('Noor'), { ...date, id: 'pier', scenes: ['city'] }];
+  const phone = await openPhone({
+    seed: { ...withoutPhotos, couple: COUPLE, mode: 'couple', records },
+    path: '/memories',
+  });
   await showsPhotos(phone, 1);
   await phone.tap('The lake', 'Open photo 1', 'Move to vault', 'Move to vault');
   await choosePin(phone);
@@ -46,19 +64,43 @@ test('Acceptance 10: a photo moved to the vault is gone from Memories and from a
   await phone.tap('Back');
   await phone.sees('1 moment');
   await showsPhotos(phone, 0);
-  expect(await onPhone(phone)).toEqual(sealed(1));
 
-  await phone.tap('Settings', 'Vault');
+  await phone.tap('Settings', 'Single');
+  await expect(phone.control('People')).toBeVisible();
+  await phone.launch('/date/pier');
+  await phone.tap('Open photo 1', 'Move to vault', 'Move to vault');
+  await phone.sees('Moved to your vault');
+  expect(await onPhone(phone)).toEqual(sealed(2));
+  const recap = await recapOf(phone);
+  expect(recap.equals(await recapOf(await openPhone({ seed: withoutPhotos })))).toBe(true);
+
+  await phone.launch('/vault');
   await showsPhotos(phone, 0);
   await enterPin(phone);
-  await showsPhotos(phone, 1);
-  await phone.tap('Open photo', 'Move out');
-  await phone.sees('Where it came from');
-  await phone.tap('The lake', 'Move out');
+  await showsPhotos(phone, 2);
+});
+
+test('a photo moves out to where it came from, or to a new memory, with no plan', async ({
+  openPhone,
+}) => {
+  const records = [{ ...memory, scenes: ['sunset', 'city'] }];
+  const phone = await openPhone({ seed: { ...seed, records }, paid: false, path: '/memories' });
+  await phone.tap('The lake', 'Open photo 1', 'Move to vault', 'Move to vault');
+  await choosePin(phone);
+  await phone.sees('Moved to your vault');
+  await phone.tap('Move to vault', 'Move to vault', 'Back', 'Settings', 'Vault');
+  await enterPin(phone);
+  for (const destination of ['The lake', 'New memory']) {
+    await phone.control('Open photo').first().click();
+    await phone.tap('Move out');
+    await phone.sees('Where it came from');
+    await phone.tap(destination, 'Move out');
+  }
   await phone.sees('Your vault is empty');
   await phone.tap('Back', 'Back');
-  await showsPhotos(phone, 1);
-  expect(await onPhone(phone)).toEqual(['readable', 'readable']);
+  await phone.sees('2 moments');
+  await showsPhotos(phone, 2);
+  expect(await onPhone(phone)).toEqual(readable(2));
 });
 
 test('the vault outlasts the picker, closes on leaving it or the app, and deletes for good', async ({
@@ -92,7 +134,7 @@ test('the vault outlasts the picker, closes on leaving it or the app, and delete
   await enterPin(phone);
   await phone.tap('Delete for good', 'Close');
   await showsPhotos(phone, 1);
-  await expect.poll(() => onPhone(phone)).toEqual(sealed(1));
+  await comesToHold(phone, sealed(1));
 
   await phone.tap('Back');
   await expect.poll(() => phone.recorded('switcher')).toEqual({ covered: false });
@@ -107,16 +149,16 @@ test('the vault outlasts the picker, closes on leaving it or the app, and delete
 test("a shared photo leaves the partner's phone and the server", async ({ openPhone, cloud }) => {
   const { owner, partner } = await linkCouple(openPhone, cloud, { owner: { seed } });
   const plainIds = await photoIdsOn(owner);
-  await expect.poll(() => onPhone(partner)).toEqual(['readable', 'readable']);
-  expect(await onServer(cloud, plainIds)).toEqual(['readable', 'readable']);
+  await comesToHold(partner, readable(1));
+  expect(await onServer(cloud, plainIds)).toEqual(readable(1));
 
   await partner.tap('Memories', 'The lake', 'Open photo 1', 'Move to vault');
   await partner.sees("It leaves Alex's journal too.");
   await partner.tap('Move to vault');
   await choosePin(partner);
   await expect.poll(() => onServer(cloud, plainIds)).toEqual([]);
-  await expect(async () => expect(await onPhone(owner)).toEqual([])).toPass();
-  await expect(async () => expect(await onPhone(partner)).toEqual(sealed(1))).toPass();
+  await comesToHold(owner, []);
+  await comesToHold(partner, sealed(1));
 });
 
 test('two devices share a vault through the recovery code, and the server holds only ciphertext', async ({
@@ -128,7 +170,7 @@ test('two devices share a vault through the recovery code, and the server holds 
   for (const phone of [first, second]) {
     await phone.tap('Settings', 'Vault');
     await choosePin(phone);
-    await importPhotos(phone, phone === first ? '#336699' : '#996633');
+    await importPhoto(phone, phone === first ? '#336699' : '#996633');
     await phone.sees('These stay on this phone');
     await phone.tap('Back', 'Back');
     await synced(phone);
@@ -142,7 +184,7 @@ test('two devices share a vault through the recovery code, and the server holds 
   const code = await first.text(/\w{4}-\w{4}-\w{4}/).innerText();
   await expect(first.control('Sync my vault')).toBeDisabled();
   await first.tap("I've saved this code", 'Sync my vault');
-  await expect.poll(() => onPhone(second)).toEqual(sealed(2));
+  await comesToHold(second, sealed(2));
 
   await second.tap('Settings', 'Vault');
   await enterPin(second);
@@ -154,7 +196,8 @@ test('two devices share a vault through the recovery code, and the server holds 
   await showsPhotos(second, 2);
   await showsPhotos(first, 2);
 
-  await expect.poll(() => onPhone(first)).toEqual(sealed(2));
+  await comesToHold(first, sealed(2));
+  await comesToHold(second, sealed(2));
   expect(await second.files()).toEqual(await first.files());
   expect(await onServer(cloud, [...(await photoIdsOn(first)), ...secondIds])).toEqual(sealed(2));
 });

@@ -9,6 +9,7 @@ import { PinScreen } from './PinScreen';
 interface PinSetupProps {
   look: EmblemLook;
   title: string;
+  notice?: ReactNode;
   /** Saved along with the PIN. */
   options?: Partial<LockOptions>;
   onDone(): unknown;
@@ -16,7 +17,7 @@ interface PinSetupProps {
 }
 
 /** Asks for a new PIN twice, and saves it. */
-export function PinSetup({ look, title, options, onDone, onBack }: PinSetupProps): ReactNode {
+export function PinSetup({ title, options, onDone, ...screen }: PinSetupProps): ReactNode {
   const { privacy, services } = useApp();
   const [chosen, setChosen] = useState<string>();
 
@@ -32,12 +33,11 @@ export function PinSetup({ look, title, options, onDone, onBack }: PinSetupProps
 
   return (
     <PinScreen
-      look={look}
+      {...screen}
       title={chosen ? 'Enter it again' : title}
       message={chosen ? 'Just to be sure.' : `Use ${PIN_DIGITS.min} to ${PIN_DIGITS.max} digits.`}
       length={chosen?.length}
       onPin={chosen ? confirm : setChosen}
-      onBack={onBack}
     />
   );
 }

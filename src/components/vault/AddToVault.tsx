@@ -46,7 +46,6 @@ function Sources(): ReactNode {
     if (isDone) goBack();
   }, [isDone]);
 
-  const isSealing = busy && total > 0;
   return (
     <Screen
       title="Add to vault"
@@ -72,10 +71,10 @@ function Sources(): ReactNode {
       <EmptyState
         icon="images-outline"
         tone="lilac"
-        title={isSealing ? `Sealed ${sealed} of ${total}` : 'Sealed as they come in'}
+        title={total > 0 ? `Sealed ${sealed} of ${total}` : 'Sealed as they come in'}
         message="A photo you take here goes only to the vault. One you choose stays in your library too, until you delete it there."
       />
-      {isSealing && <ProgressBar label="Sealing photos" done={sealed} total={total} />}
+      {total > 0 && <ProgressBar label="Sealing photos" done={sealed} total={total} />}
     </Screen>
   );
 }

@@ -109,7 +109,9 @@ describe('moving a photo out', () => {
       ({ vault, id, memory }) => vault.moveOut(id, memory),
       async ({ device, memory }, isThrough) => {
         const [shown] = photoIdsOf(await device.app.records.get(memory));
-        const copies = shown ? [await device.app.photos.read(shown, 'full')] : await contentsOf(device);
+        const copies = shown
+          ? [await device.app.photos.read(shown, 'full')]
+          : await contentsOf(device);
         expect(copies).toEqual([fakeJpeg('full private')]);
         expect(plainFilesOn(device)).toHaveLength(shown ? 2 : 0);
         if (isThrough) expect([device.disk.files.size, await contentsOf(device)]).toEqual([2, []]);
@@ -151,7 +153,8 @@ describe('adding', () => {
   test('under a given id is safe to repeat, and brings a deleted photo back', async () => {
     const device = memoryDevice();
     const { vault } = (await device.launch()).privacy;
-    const add = () => vault.add({ thumb: fakeJpeg('t'), full: fakeJpeg('f') }, { id: 'v', createdAt });
+    const add = () =>
+      vault.add({ thumb: fakeJpeg('t'), full: fakeJpeg('f') }, { id: 'v', createdAt });
     expect([await add(), await add()]).toEqual([true, false]);
     await vault.remove('v');
     expect(device.disk.files.size).toBe(0);

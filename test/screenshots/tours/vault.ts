@@ -3,7 +3,7 @@ import { COUPLE } from '../../browser/support/phone';
 import { choosePin, enterPin } from '../../browser/support/pin';
 import { LONGEST } from '../longest';
 
-const SCENES = ['sunset', 'peaks', 'city', 'meadow', 'beach', 'snow', 'dinner', ];
+const SCENES = ['sunset', 'peaks', 'city', 'meadow', 'beach', 'snow', 'dinner'];
 const memory = (title, scenes) => ({
   kind: 'memory',
   data: { title, date: '2026-09-30', authorId: 'owner' },

@@ -64,6 +64,7 @@ export function DeleteScreen(): ReactNode {
     <>
       <TextField
         label={`Type ${WORD} to confirm`}
+        hint="A store subscription must be cancelled separately."
         value={typed}
         onChange={setTyped}
         autoCapitalize="characters"
@@ -125,7 +126,7 @@ export function DeleteScreen(): ReactNode {
           />
           <ListRow
             title="Manage subscription"
-            detail="A store subscription must be cancelled separately"
+            detail="Cancel it in the store"
             icon="card-outline"
             tone="cream"
             onPress={() => run(() => system.openUrl(build.manageSubscriptionUrl))}

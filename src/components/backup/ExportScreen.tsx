@@ -5,9 +5,8 @@ import { exportBackup, surveyExport, type ExportSummary } from '@/state/backup/e
 import { useApp } from '@/state/hooks';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
-import { Figures } from '@/ui/Figures';
 import { Illustration } from '@/ui/Illustration';
-import { Column, Divider } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ListGroup, ListRow, ToggleRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { useOverlays } from '@/ui/Overlays';
@@ -15,6 +14,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { renderPage } from './page/renderPage';
+import { BackupCounts } from './BackupCounts';
 import { TaskScreen } from './TaskScreen';
 import { useLongTask } from './useLongTask';
 import { useVaultCheck } from './useVaultCheck';
@@ -89,13 +89,7 @@ export function ExportScreen(): ReactNode {
             no password, so keep it somewhere safe.
           </Text>
         </Column>
-        <Divider />
-        <Figures
-          items={[
-            { value: summary?.records ?? '–', label: 'Records' },
-            { value: summary?.photos ?? '–', label: 'Photos' },
-          ]}
-        />
+        <BackupCounts {...summary} />
       </Card>
       {summary?.absentPhotos ? (
         <Notice

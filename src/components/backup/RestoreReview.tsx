@@ -5,11 +5,11 @@ import { counted } from '@/domain/text';
 import type { Destination, RestorePlan } from '@/state/backup/restorePlan';
 import { useApp } from '@/state/hooks';
 import { Card } from '@/ui/Card';
-import { Figures } from '@/ui/Figures';
-import { Column, Divider } from '@/ui/layout';
+import { Column } from '@/ui/layout';
 import { ListGroup, ListRow, ToggleRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { BackupCounts } from './BackupCounts';
 
 function audienceOf({ journal, couple, becomesPast }: Destination): string {
   if (!journal) return 'Only you.';
@@ -69,13 +69,7 @@ export function RestoreReview({
             it is.
           </Text>
         </Column>
-        <Divider />
-        <Figures
-          items={[
-            { value: plan.counts.records, label: 'Records' },
-            { value: plan.counts.photos, label: 'Photos' },
-          ]}
-        />
+        <BackupCounts {...plan.counts} />
       </Card>
       <Section title="Who will see it">
         <ListGroup>
@@ -84,8 +78,8 @@ export function RestoreReview({
           ))}
           {plan.vault.length > 0 && (
             <ToggleRow
-              title="Vault photos"
-              detail={`Only you. ${counted(plan.vault.length, 'photo')}, behind your PIN.`}
+              title={counted(plan.vault.length, 'vault photo')}
+              detail="Only you, behind your PIN."
               icon="key-outline"
               tone="lilac"
               value={withVault}

@@ -86,7 +86,7 @@ export function RestoreScreen(): ReactNode {
         icon="folder-open-outline"
         tone="sage"
         title="Bring your days back"
-        message="Choose a ZIP that Fondays exported. You'll see what it holds before anything changes."
+        message="Choose a ZIP that Fondays exported. Nothing changes until you say so."
       />
     </Screen>
   );

@@ -20,5 +20,13 @@ export function FirstVaultPin({ onDone = goBack, onBack = goBack }: FirstVaultPi
   );
   // A link to this screen must be no way to replace a PIN.
   if (hadPin) return <Redirect href="/vault" />;
-  return <PinSetup look={VAULT_LOOK} title="Choose a vault PIN" notice={notice} onDone={onDone} onBack={onBack} />;
+  return (
+    <PinSetup
+      look={VAULT_LOOK}
+      title="Choose a vault PIN"
+      notice={notice}
+      onDone={onDone}
+      onBack={onBack}
+    />
+  );
 }

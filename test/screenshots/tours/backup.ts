@@ -15,7 +15,7 @@ export default async function ({ open, stop, cloud }) {
   await phone.pick('Choose a backup', BACKUP);
   await phone.sees('Restore this backup?');
   await stop(phone, 'review');
-  await phone.tap('Vault photos', 'Restore');
+  await phone.tap('1 vault photo', 'Restore');
   await phone.sees('came back');
   await stop(phone, 'restored');
 

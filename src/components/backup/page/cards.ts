@@ -99,7 +99,7 @@ export function roundCards(records: Revision[], { formats, names }: PageContext)
       headline: questionById(questionId).text,
       quotes: SEATS.map((seat) => {
         const [own, other] = [gameRecordId(date, seat), gameRecordId(date, otherSeat(seat))];
-        const verdict = marks.get(own)?.matched ? ' A match!' : '';
+        const verdict = marks.get(own)?.matched ? ' A\u00a0match!' : '';
         return {
           tone: seatTone[seat],
           name: names.get(seat) ?? '',

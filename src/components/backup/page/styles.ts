@@ -13,7 +13,7 @@ export const STYLES = `
 ${colours(lightTheme)}
 @media screen and (prefers-color-scheme: dark) { ${colours(darkTheme)} }
 * { box-sizing: border-box; margin: 0; min-width: 0 }
-html { background: var(--backdrop); color: var(--text); font: 16px/1.45 'Golos Text', system-ui, sans-serif }
+html { background: var(--backdrop); color: var(--text); font: 16px/1.45 'Golos Text', -apple-system, 'Segoe UI', Roboto, 'Helvetica Neue', Arial, sans-serif }
 body { max-width: 1080px; margin: auto; padding: 0 20px; overflow-wrap: anywhere }
 body::before {
   content: ''; position: fixed; inset: 0; z-index: -1; opacity: .88;
@@ -43,11 +43,12 @@ li { padding: 3px 10px; border-radius: ${radius.tile}px; background: var(--chip)
   padding: 8px; border: 1px solid var(--edge); border-radius: ${radius.card}px; break-inside: avoid;
   background: var(--card); box-shadow: var(--shadow);
 }
-.photos { display: grid; gap: 6px; grid-template-columns: repeat(4, 1fr) }
-.photos img, .vault img { aspect-ratio: 1 }
-.photos img { border-radius: ${radius.tile}px }
-.photos a:first-child { grid-column: 1 / -1 }
-.photos a:first-child img { aspect-ratio: 4 / 3; border-radius: ${radius.photo}px }
+article { display: grid; gap: 6px; grid-template-columns: repeat(4, 1fr); align-content: start }
+article > a { order: 1 }
+article > a:first-child, article > .words { order: 0; grid-column: 1 / -1 }
+article img, .vault img { aspect-ratio: 1; border-radius: ${radius.field}px }
+article > a:first-child img { aspect-ratio: 4 / 3; border-radius: ${radius.photo}px }
+.cards:has(img) article:not(:has(img)) { align-content: center; background: linear-gradient(160deg, var(--blush), var(--card)) }
 .vault { display: grid; gap: 8px; grid-template-columns: repeat(auto-fill, minmax(130px, 1fr)) }
 blockquote { margin-top: 4px; padding: 12px 14px; border-radius: ${radius.field}px }
 blockquote b, blockquote small { font-size: 13px }
@@ -62,7 +63,7 @@ blockquote p { color: var(--text) }
 .hero a { display: block; padding: 12px 16px }
 .hero a span { margin-left: 4px; color: var(--soft) }
 .counter { font-size: clamp(52px, 9vw, 88px); font-weight: 600; line-height: 1.05; letter-spacing: -.045em }
-.counter span { font-size: .4em; letter-spacing: -.02em }
+.counter span { margin-left: -.2em; font-size: .4em; letter-spacing: -.02em }
 
 summary { display: flex; align-items: center; gap: 12px; margin-top: 20px; padding: 14px 4px; cursor: pointer; list-style: none }
 summary::-webkit-details-marker { display: none }

@@ -5,7 +5,7 @@ export const PARTS = {
   photo: `<a href="{{full}}"><img src="{{small}}" alt="Photo{{#headline}} of {{.}}{{/headline}}" loading="lazy"></a>`,
 
   card: `<article class="card">
-{{#photos.length}}<div class="photos">{{#photos}}{{>photo}}{{/photos}}</div>{{/photos.length}}
+{{#photos}}{{>photo}}{{/photos}}
 <div class="words">
 {{#when}}<p class="overline">{{.}}</p>{{/when}}
 <h4 dir="auto">{{headline}}</h4>

@@ -27,7 +27,7 @@ export interface JournalRow extends SyncedRecord {
   earlierChangeIds: string[];
 }
 
-export interface MergeInput {
+interface MergeInput {
   member: Membership;
   deviceId: string;
   now: number;
@@ -39,7 +39,7 @@ export interface MergeInput {
   changes: readonly Change[];
 }
 
-export interface MergeOutcome {
+interface MergeOutcome {
   /** In the order of the changes. */
   results: ChangeResult[];
   writes: JournalRow[];

@@ -11,7 +11,7 @@ export interface Membership {
   partnerSeatTaken: boolean;
 }
 
-export type FindAnswer = (id: string) => Pick<Revision, 'deletedAt'> | undefined;
+type FindAnswer = (id: string) => Pick<Revision, 'deletedAt'> | undefined;
 
 export function isGameRecord({ kind }: Pick<Revision, 'kind'>): boolean {
   return kind === 'gameAnswer' || kind === 'gameMark';

@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 
 /** Requests whose replies can be given up on, because they would be out of date or never come. */
-export class Requests {
+class Requests {
   private controller = new AbortController();
 
   /** Aborted once the requests made so far are given up on. */

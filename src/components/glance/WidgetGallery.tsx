@@ -21,7 +21,7 @@ export function WidgetGallery({ snapshot, moment }: WidgetGalleryProps): ReactNo
         />
       </Row>
       {snapshot?.mode !== 'single' && (
-        <Row>
+        <Row wrap>
           <WidgetPicture {...widget('NextPlan')} />
           <WidgetPicture {...widget('NextSpecialDay')} />
         </Row>

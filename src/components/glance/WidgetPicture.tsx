@@ -14,7 +14,12 @@ interface WidgetPictureProps {
 }
 
 const line = (text: string, type: WidgetType, lines = 1): ReactNode => (
-  <Text allowFontScaling={false} numberOfLines={lines} style={type}>
+  <Text
+    allowFontScaling={false}
+    adjustsFontSizeToFit={lines === 1}
+    numberOfLines={lines}
+    style={type}
+  >
     {text}
   </Text>
 );
@@ -59,7 +64,9 @@ export function WidgetPicture({ name, face, wide }: WidgetPictureProps): ReactNo
 
 const useStyles = themedStyles((theme) => ({
   widget: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: widgetShape.side,
     height: widgetShape.side,
     overflow: 'hidden',
     borderRadius: widgetShape.radius,

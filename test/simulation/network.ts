@@ -12,7 +12,7 @@ const ODDS = {
 };
 
 /** A network on which each request meets a random fate. What it holds up waits for `releaseOne`. */
-export function badNetwork(dice) {
+export function badNetwork(random) {
   const held = [];
   const strays = [];
   let isHealed = false;
@@ -39,15 +39,16 @@ export function badNetwork(dice) {
     lostReply: (send) => send().then(timeOut),
     arrivesAfterTimeout: (send) => (sendLater(send), timeOut()),
     arrivesTwice: (send) => (sendLater(send), send()),
-    turnedAway: () => Promise.reject(apiProblem(dice.pick(['too_many_requests', 'unavailable']))),
+    turnedAway: () =>
+      Promise.reject(apiProblem(random.pickItem(['too_many_requests', 'unavailable']))),
   };
 
   return {
     carry(send, isWrite) {
       const odds = isWrite ? ODDS : { ...ODDS, arrivesAfterTimeout: 0, arrivesTwice: 0 };
-      return fates[isHealed ? 'arrives' : dice.weighted(odds)](send);
+      return fates[isHealed ? 'arrives' : random.pickWeightedKey(odds)](send);
     },
-    releaseOne: () => held.splice(dice.below(held.length), 1)[0]?.(),
+    releaseOne: () => held.splice(random.nextInt(held.length), 1)[0]?.(),
     loseHeldReplies: () => outages++,
     async heal() {
       isHealed = true;

@@ -38,18 +38,18 @@ async function setUp([first, second, partner]) {
 }
 
 /** `time` says how this backend is given a moment, some seconds, and long enough for a check to pass. */
-export async function runSchedule(dice, server, time) {
+export async function runSchedule(random, server, time) {
   const phones = [];
   for (const [name, seat] of [
     ['A1', 'owner'],
     ['A2', 'owner'],
     ['B', 'partner'],
   ]) {
-    const phone = await launchPhone(server, { crypto: { uuid: dice.uuid } });
+    const phone = await launchPhone(server, { crypto: { uuid: random.nextUuid } });
     phones.push(Object.assign(phone, { name, seat, writesLeft: Infinity }));
   }
   const journalId = await setUp(phones);
-  const network = badNetwork(dice);
+  const network = badNetwork(random);
   const witness = newWitness(phones);
 
   async function relaunch(phone) {
@@ -59,7 +59,7 @@ export async function runSchedule(dice, server, time) {
     const { records, account } = await phone.launch();
     records.subscribe((written) => written.forEach((record) => witness.noteWrite(phone, record)));
     account.start();
-    if (dice.below(2) === 0) phone.sync().catch(ifTold);
+    if (random.nextInt(2) === 0) phone.sync().catch(ifTold);
   }
 
   for (const phone of phones) {
@@ -75,22 +75,22 @@ export async function runSchedule(dice, server, time) {
   }
 
   const actions = {
-    ...userActions({ dice, witness, journalId }),
+    ...userActions({ random, witness, journalId }),
     release: network.releaseOne,
-    wait: () => time.pass(dice.below(5000)),
+    wait: () => time.pass(random.nextInt(5000)),
     goOffline: (phone) => phone.setOnline(false),
     goOnline: (phone) => phone.setOnline(true),
-    kill: (phone) => (phone.writesLeft = Math.min(phone.writesLeft, dice.below(5))),
-    setClock: (phone) => (phone.clockErrorMs = dice.pick(CLOCK_ERRORS_MS)),
+    kill: (phone) => (phone.writesLeft = Math.min(phone.writesLeft, random.nextInt(5))),
+    setClock: (phone) => (phone.clockErrorMs = random.pickItem(CLOCK_ERRORS_MS)),
   };
-  const upheaval = dice.pick(['unlink', time.allowsRestore ? 'restore' : 'none', 'none']);
-  const upheavalAt = STEPS / 2 + dice.below(STEPS / 2);
-  const backupAt = dice.below(upheavalAt);
+  const upheaval = random.pickItem(['unlink', time.allowsRestore ? 'restore' : 'none', 'none']);
+  const upheavalAt = STEPS / 2 + random.nextInt(STEPS / 2);
+  const backupAt = random.nextInt(upheavalAt);
   let restore;
 
   try {
     for (let step = 0; step < STEPS; step++) {
-      const phone = dice.pick(phones);
+      const phone = random.pickItem(phones);
       if (phone.writesLeft < 0) await relaunch(phone);
       if (upheaval === 'unlink' && step === upheavalAt) phone.app.account.unlink().catch(ifTold);
       if (upheaval === 'restore' && step === backupAt) restore = await server.backUp();
@@ -100,7 +100,7 @@ export async function runSchedule(dice, server, time) {
         await witness.noteRestore();
         await restore();
       }
-      await Promise.resolve(actions[dice.weighted(ODDS)](phone)).catch(ifTold);
+      await Promise.resolve(actions[random.pickWeightedKey(ODDS)](phone)).catch(ifTold);
       await time.moment();
     }
     for (const phone of phones) {

@@ -5,7 +5,7 @@ import { MINUTE_MS } from '@/domain/days';
 import { memoryServer } from '../backend/memoryBackend';
 import { eventually, syncAll } from '../backend/phones';
 import { onEachBackend } from '../backend/servers';
-import { diceFor } from './dice';
+import { createSeededRandom } from '../support/seededRandom';
 import { runSchedule } from './schedule';
 
 const { SCHEDULES, FIRST_SEED = 1 } = process.env;
@@ -15,7 +15,9 @@ async function runSeeds(usualCount, run) {
   const failures = [];
   for (let index = 0; index < Number(SCHEDULES ?? usualCount); index++) {
     const seed = Number(FIRST_SEED) + index;
-    await run(diceFor(seed)).catch((error) => failures.push(`Seed ${seed}: ${error.message}`));
+    await run(createSeededRandom(seed)).catch((error) =>
+      failures.push(`Seed ${seed}: ${error.message}`),
+    );
   }
   expect(failures.length, failures.join('\n')).toBe(0);
 }
@@ -25,14 +27,14 @@ function inMemory() {
     const { random } = Math;
     onTestFinished(() => void ((Math.random = random), vi.useRealTimers()));
     vi.useFakeTimers({ toFake: ['Date', 'setTimeout', 'clearTimeout'] });
-    await runSeeds(200, (dice) => {
+    await runSeeds(200, (random) => {
       vi.clearAllTimers().setSystemTime('2026-05-03T09:00:00Z');
-      Math.random = dice.fraction;
-      return runSchedule(dice, memoryServer({ recordsPerPull: dice.pick([1, 3, 1000]) }), {
+      Math.random = random.nextFloat;
+      return runSchedule(random, memoryServer({ recordsPerPull: random.pickItem([1, 3, 1000]) }), {
         allowsRestore: true,
         // Mostly too short for the phones to finish, so that the next step lands in mid-sync.
         async moment() {
-          for (let turns = dice.pick([0, 10, 40, 150, 600]); turns > 0; turns--) await null;
+          for (let turns = random.pickItem([0, 10, 40, 150, 600]); turns > 0; turns--) await null;
         },
         pass: (ms) => vi.advanceTimersByTime(ms),
         // Nobody touches the phones: they have to get there by themselves.
@@ -50,9 +52,9 @@ function inMemory() {
 
 function onRealServer(server) {
   test(TITLE, { timeout: 0 }, () =>
-    runSeeds(12, (dice) =>
-      runSchedule(dice, server, {
-        moment: () => sleep(dice.pick([0, 1, 10])),
+    runSeeds(12, (random) =>
+      runSchedule(random, server, {
+        moment: () => sleep(random.pickItem([0, 1, 10])),
         pass: (ms) => sleep(ms / 100),
         settle: (phones, check) => eventually(() => syncAll(...phones).then(check)),
       }),

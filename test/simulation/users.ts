@@ -7,14 +7,14 @@ const IDS = ['a', 'b', 'c'];
 const GAME_DAYS = ['2026-05-01', '2026-05-02', '2026-05-03'];
 
 /** What someone can do on a phone. Each goes through the calls that the screens make. */
-export function userActions({ dice, witness, journalId }) {
+export function userActions({ random, witness, journalId }) {
   let saves = 0;
   const anyRecord = () =>
-    dice.below(5) === 0
+    random.nextInt(5) === 0
       ? { journalId: PERSONAL, kind: 'person', id: IDS[0] }
-      : { journalId, kind: 'memory', id: dice.pick(IDS) };
+      : { journalId, kind: 'memory', id: random.pickItem(IDS) };
   const anyDeleted = async (app) =>
-    dice.pick(await listRecentlyDeleted(app, anyRecord().journalId));
+    random.pickItem(await listRecentlyDeleted(app, anyRecord().journalId));
 
   async function save(phone, ref, changes) {
     await phone.app.edits.save(
@@ -38,7 +38,7 @@ export function userActions({ dice, witness, journalId }) {
       await save(phone, ref, { photoIds: [...earlier.slice(-1), id] });
     },
     answer(phone) {
-      const date = dice.pick(GAME_DAYS);
+      const date = random.pickItem(GAME_DAYS);
       const data = answerData(date, phone.seat, `${phone.seat} on ${date} (${++saves})`);
       return save(phone, { journalId, kind: 'gameAnswer', id: `${date}:${phone.seat}` }, data);
     },

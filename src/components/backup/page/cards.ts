@@ -74,7 +74,9 @@ export function recordCard(kind: Kind, data: object, context: PageContext): Page
   const chips = Object.entries(data)
     .filter(([, value]) => !shown.has(value))
     .map(([key, value]) =>
-      Object.hasOwn(PHRASES, key) ? PHRASES[key]?.({ ...data }) : chipFor(key, value, context),
+      Object.hasOwn(PHRASES, key)
+        ? PHRASES[key]?.({ ...data }, context.locale)
+        : chipFor(key, value, context),
     );
   return {
     order: when,

@@ -1,13 +1,14 @@
 import { lazy, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { App } from '@/App';
+import type { Seed } from '../sample/seed';
 import { controls } from './controls';
 import { browserServices } from './services';
 
 const Studio = lazy(() => import('../studio/Studio'));
 
-// Browser tests work the pretend phone through these.
-Object.assign(window, { phone: { controls, services: browserServices } });
+// The API through which browser tests and benchmarks control the simulated phone.
+Object.assign(window, { phone: { controls, services: browserServices, seedJournal } });
 
 export function BrowserRoot(): ReactNode {
   return window.location.pathname === '/studio' ? <Studio /> : <Phone />;
@@ -21,8 +22,12 @@ function Phone(): ReactNode {
   return !seed && <App services={browserServices} />;
 }
 
-async function replaceJournal(): Promise<void> {
+async function seedJournal(seed: Seed): Promise<void> {
   const { plant } = await import('../sample/seed');
-  await plant(browserServices, controls.getState().seed ?? {});
+  await plant(browserServices, seed);
+}
+
+async function replaceJournal(): Promise<void> {
+  await seedJournal(controls.getState().seed ?? {});
   controls.setState({ seed: null });
 }

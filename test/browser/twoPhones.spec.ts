@@ -171,10 +171,10 @@ test('edits that cross lose nothing', async ({ openPhone, cloud }) => {
     await owner.tap('Back');
     await synced(owner);
     await owner.tap('Settings', 'Recently deleted');
-    await owner.sees('Replaced versions', 'The swans took the bread');
+    await owner.sees(/The swans took the bread.*Replaced by.*We hid under the bridge/);
     await owner.tap('Bring back');
     await partner.sees('The swans took the bread');
-    await owner.sees('We hid under the bridge');
-    await owner.seesNo('The swans took the bread');
+    await owner.sees(/We hid under the bridge.*Replaced by.*The swans took the bread/);
+    await expect(owner.control('Bring back')).toHaveCount(1);
   });
 });

@@ -19,6 +19,7 @@ const PURPOSES = {
   camera: 'Fondays uses the camera to take photos for your journal.',
   faceId: 'Fondays uses Face ID to unlock your journal and your vault.',
   photos: 'Fondays adds the photos that you choose to your journal.',
+  saveImage: 'Fondays saves a photo or recap to your library when you choose Save Image.',
 };
 
 export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
@@ -39,7 +40,11 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     ios: {
       bundleIdentifier: APP_ID,
       icon: { light: asset('icon'), dark: asset('icon-dark') },
-      infoPlist: { RCTAsyncStorageExcludeFromBackup: false },
+      infoPlist: {
+        // The share sheet's Save Image action runs in the app's process and requires this key.
+        NSPhotoLibraryAddUsageDescription: PURPOSES.saveImage,
+        RCTAsyncStorageExcludeFromBackup: false,
+      },
     },
     android: {
       package: APP_ID,
@@ -52,6 +57,8 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
     },
     plugins: [
       ['expo-router', { sitemap: false }],
+      // The text is English. By default Android mirrors the layout in a right-to-left locale.
+      ['expo-localization', { supportsRTL: false }],
       [
         'expo-splash-screen',
         {

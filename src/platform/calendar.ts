@@ -1,44 +1,45 @@
-import {
-  ExpoCalendarEvent,
-  getCalendars,
-  getDefaultCalendarSync,
-  requestCalendarPermissions,
-  type ExpoCalendar,
-} from 'expo-calendar';
+// Uses the legacy API. On iOS the object API returns an event's `calendarItemIdentifier` as its id
+// but looks events up by `eventIdentifier`, so it can't be relied on to find a saved event again.
+import * as ExpoCalendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { Problem } from '@/domain/problem';
 import type { Calendar } from '@/services/device/calendar';
 import { PermissionDenied } from '@/services/device/permissions';
 
-async function usualCalendar(): Promise<ExpoCalendar> {
-  if (Platform.OS === 'ios') return getDefaultCalendarSync();
+async function getDefaultCalendarId(): Promise<string> {
+  if (Platform.OS === 'ios') return (await ExpoCalendar.getDefaultCalendarAsync()).id;
   // Android has no default calendar.
-  const writable = (await getCalendars()).filter((each) => each.allowsModifications);
-  const visible = writable.filter((each) => each.isVisible);
-  const chosen = visible.find((each) => each.isPrimary) ?? visible[0] ?? writable[0];
-  if (!chosen) throw new Problem('This phone has no calendar yet. Add one in your calendar app.');
-  return chosen;
+  const calendars = await ExpoCalendar.getCalendarsAsync();
+  const writable = calendars.filter(({ allowsModifications }) => allowsModifications);
+  const visible = writable.filter(({ isVisible }) => isVisible);
+  const selected = visible.find(({ isPrimary }) => isPrimary) ?? visible[0] ?? writable[0];
+  if (!selected) throw new Problem('This phone has no calendar yet. Add one in your calendar app.');
+  return selected.id;
 }
 
-async function gainAccess(): Promise<void> {
-  // In full, because write-only access could not find an event again.
-  if (!(await requestCalendarPermissions()).granted) throw new PermissionDenied('calendar');
+/** Requests full access, because write-only access can't look an event up. */
+async function requirePermission(): Promise<void> {
+  const { granted } = await ExpoCalendar.requestCalendarPermissionsAsync();
+  if (!granted) throw new PermissionDenied('calendar');
 }
 
-// The lookup rejects once the user has deleted the event.
-const findEvent = (id: string) => ExpoCalendarEvent.get(id).catch(() => null);
+/** Returns null if the user has deleted the event, which makes the lookup reject. */
+function findEvent(eventId: string): Promise<ExpoCalendar.Event | null> {
+  return ExpoCalendar.getEventAsync(eventId).catch(() => null);
+}
 
 export const calendar: Calendar = {
   async save({ title, start, end, place, note }, eventId) {
-    await gainAccess();
+    await requirePermission();
     const details = { title, startDate: start, endDate: end, location: place, notes: note };
     const existing = eventId && (await findEvent(eventId));
-    if (!existing) return (await (await usualCalendar()).createEvent(details)).id;
-    await existing.update(details);
-    return existing.id;
+    if (!existing) return ExpoCalendar.createEventAsync(await getDefaultCalendarId(), details);
+    // An update removes every alarm that it doesn't list.
+    const { id, alarms = [] } = existing;
+    return ExpoCalendar.updateEventAsync(id, { ...details, alarms });
   },
   async remove(eventId) {
-    await gainAccess();
-    await (await findEvent(eventId))?.delete();
+    await requirePermission();
+    if (await findEvent(eventId)) await ExpoCalendar.deleteEventAsync(eventId);
   },
 };

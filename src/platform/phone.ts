@@ -15,11 +15,13 @@ import { ownerCheck, screenGuard } from './security';
 import { files, secrets, storage } from './storage';
 import { createSystem } from './system';
 import { sweepLeftovers, temporaryFiles } from './temporaryFiles';
+import { reloadOnTimeZoneChange } from './timeZone';
 
 /** Call it once, as the entry point loads: Android also runs that, with no screen, to draw a widget. */
 export function startPhone(billing: Billing): Services {
   if (Platform.OS === 'android') answerAndroidRedraws();
   sweepLeftovers();
+  reloadOnTimeZoneChange();
   return {
     backend: createHttpBackend(axios.create({ baseURL: process.env.EXPO_PUBLIC_API_URL ?? '' })),
     billing,

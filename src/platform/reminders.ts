@@ -39,19 +39,19 @@ function schedule({ id, at, title, body, path }: Reminder): Promise<string> {
   });
 }
 
-/** Touches only what has changed, so that being cut short leaves the rest standing. */
+/**
+ * Schedules every reminder, which replaces a pending one with the same id. Unchanged ones are not
+ * skipped: a force stop on Android cancels their alarms while the library still lists them.
+ */
 export async function setReminders(reminders: readonly Reminder[]): Promise<void> {
-  const missing = new Map(reminders.map((reminder) => [reminder.id, reminder]));
-  for (const { identifier, content } of await Notifications.getAllScheduledNotificationsAsync()) {
-    const wanted = missing.get(identifier);
-    if (wanted && wanted.title === content.title && wanted.body === content.body) {
-      missing.delete(identifier);
-    } else if (identifier !== MIDNIGHT) {
+  const currentIds = new Set([MIDNIGHT, ...reminders.map(({ id }) => id)]);
+  for (const { identifier } of await Notifications.getAllScheduledNotificationsAsync()) {
+    if (!currentIds.has(identifier)) {
       await Notifications.cancelScheduledNotificationAsync(identifier);
     }
   }
-  if (missing.size > 0) await openChannel();
-  await Promise.all(Array.from(missing.values(), schedule));
+  if (reminders.length > 0) await openChannel();
+  await Promise.all(reminders.map(schedule));
 }
 
 export async function clearReminders(): Promise<void> {

@@ -1,4 +1,4 @@
-const NOT_COMMON_JS = [
+const UNTRANSPILED_PACKAGES = [
   '(@?react-native|@?expo)[^/]*',
   '@shopify',
   '@zip.js',
@@ -8,29 +8,34 @@ const NOT_COMMON_JS = [
   'uuid',
 ];
 
-const onPhone = (platform) => ({
+const createPlatformProject = (platform) => ({
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/test/phone'],
   testMatch: [
     '<rootDir>/test/phone/*.test.{ts,tsx}',
     `<rootDir>/test/phone/${platform}/*.test.{ts,tsx}`,
   ],
-  setupFilesAfterEnv: ['<rootDir>/test/phone/support/nativeSide.ts'],
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFilesAfterEnv: ['<rootDir>/test/phone/support/nativeMocks.ts'],
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // zip.js exports lib/ under the "import" condition only, which Jest's resolver doesn't match.
+    '^@zip\\.js/zip\\.js/(lib/.*)$': '<rootDir>/node_modules/@zip.js/zip.js/$1',
+  },
   transform: {
     'src/App\\.tsx$': ['babel-jest', { plugins: ['./test/phone/support/requireContext.js'] }],
   },
   transformIgnorePatterns: [
-    `/node_modules/(?!(${NOT_COMMON_JS.join('|')})/)`,
+    `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
     '/node_modules/(react-native-worklets/plugin|@react-native/babel-preset)/',
   ],
 });
 
 module.exports = {
+  // Covers the bundle build, and the first render with a cold Babel cache.
   testTimeout: 600_000,
   projects: [
-    onPhone('ios'),
-    onPhone('android'),
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
     { displayName: 'Builds', roots: ['<rootDir>/test/phone/builds'] },
   ],
 };

@@ -1,56 +1,69 @@
-import * as native from 'expo-calendar';
-import { Platform } from 'react-native';
+import * as ExpoCalendar from 'expo-calendar/legacy';
 import { calendar } from '@/platform/calendar';
 
-const [start, end] = [new Date('2027-03-01T19:00Z'), new Date('2027-03-01T21:00Z')];
-const plan = { title: 'Dinner', start, end, place: 'Luna', note: 'Book' };
-const details = {
+const start = new Date('2027-03-01T19:00Z');
+const end = new Date('2027-03-01T21:00Z');
+const EVENT = { title: 'Dinner', start, end, place: 'Luna', note: 'Book' };
+const EXPECTED_DETAILS = {
   title: 'Dinner',
   startDate: start,
   endDate: end,
   location: 'Luna',
   notes: 'Book',
 };
-const usual = {
-  allowsModifications: true,
-  isVisible: true,
-  isPrimary: true,
-  createEvent: jest.fn(),
-};
+const ALARMS = [{ relativeOffset: -30 }];
 
 beforeEach(() => {
-  usual.createEvent.mockReset().mockResolvedValue({ id: 'new' });
-  native.getDefaultCalendarSync.mockReturnValue(Platform.OS === 'ios' ? usual : undefined);
-  native.getCalendars.mockResolvedValue([
-    { allowsModifications: false, isVisible: true, isPrimary: true },
-    { allowsModifications: true, isVisible: false, isPrimary: true },
-    usual,
+  ExpoCalendar.getDefaultCalendarAsync.mockResolvedValue({ id: 'default' });
+  ExpoCalendar.getCalendarsAsync.mockResolvedValue([
+    { id: 'read-only', allowsModifications: false, isVisible: true, isPrimary: true },
+    { id: 'hidden', allowsModifications: true, isVisible: false, isPrimary: true },
+    { id: 'default', allowsModifications: true, isVisible: true, isPrimary: true },
   ]);
-  native.ExpoCalendarEvent.get.mockRejectedValue(new Error('Not found'));
+  ExpoCalendar.createEventAsync.mockResolvedValue('created');
+  ExpoCalendar.updateEventAsync.mockImplementation(async (id) => id);
+  ExpoCalendar.getEventAsync.mockImplementation(async (id) => {
+    if (id !== 'existing') throw new Error(`Event ${id} not found`);
+    return { id, alarms: ALARMS };
+  });
 });
 
-test('an event goes into the usual calendar, and again if it was deleted there', async () => {
-  expect([await calendar.save(plan, null), await calendar.save(plan, 'gone')]).toEqual([
-    'new',
-    'new',
-  ]);
-  expect(usual.createEvent.mock.calls).toEqual([[details], [details]]);
-  await expect(calendar.remove('gone')).resolves.toBeUndefined();
+test('save() creates a new event in the default calendar', async () => {
+  expect(await calendar.save(EVENT, null)).toBe('created');
+  expect(ExpoCalendar.createEventAsync).toHaveBeenCalledWith('default', EXPECTED_DETAILS);
 });
 
-test('an event that exists is updated or removed, never doubled', async () => {
-  const event = { id: 'old', update: jest.fn(), delete: jest.fn() };
-  native.ExpoCalendarEvent.get.mockResolvedValue(event);
-  expect(await calendar.save(plan, 'old')).toBe('old');
-  await calendar.remove('old');
-  expect(event.update).toHaveBeenCalledWith(details);
-  expect(event.delete).toHaveBeenCalled();
-  expect(usual.createEvent).not.toHaveBeenCalled();
+test('save() recreates an event that was deleted in the calendar app', async () => {
+  expect(await calendar.save(EVENT, 'deleted')).toBe('created');
 });
 
-test('a denied permission and a failed write are both reported', async () => {
-  native.requestCalendarPermissions.mockResolvedValueOnce({ granted: false });
-  await expect(calendar.save(plan, null)).rejects.toMatchObject({ permission: 'calendar' });
-  usual.createEvent.mockRejectedValueOnce(new Error('Read-only'));
-  await expect(calendar.save(plan, null)).rejects.toThrow('Read-only');
+test('save() updates an existing event without duplicating it', async () => {
+  expect(await calendar.save(EVENT, 'existing')).toBe('existing');
+  expect(ExpoCalendar.updateEventAsync.mock.calls).toMatchObject([['existing', EXPECTED_DETAILS]]);
+  expect(ExpoCalendar.createEventAsync).not.toHaveBeenCalled();
+});
+
+test('save() keeps the alarms that the user added in the calendar app', async () => {
+  await calendar.save(EVENT, 'existing');
+  expect(ExpoCalendar.updateEventAsync.mock.lastCall[1].alarms).toEqual(ALARMS);
+});
+
+test('save() rejects with PermissionDenied when access is denied', async () => {
+  ExpoCalendar.requestCalendarPermissionsAsync.mockResolvedValueOnce({ granted: false });
+  await expect(calendar.save(EVENT, null)).rejects.toMatchObject({ permission: 'calendar' });
+});
+
+test('save() propagates a failed write', async () => {
+  ExpoCalendar.createEventAsync.mockRejectedValueOnce(new Error('Read-only'));
+  await expect(calendar.save(EVENT, null)).rejects.toThrow('Read-only');
+});
+
+test('remove() deletes an existing event', async () => {
+  await calendar.remove('existing');
+  expect(ExpoCalendar.deleteEventAsync).toHaveBeenCalledWith('existing');
+});
+
+test('remove() ignores an event that was already deleted', async () => {
+  await calendar.remove('deleted');
+  expect(ExpoCalendar.deleteEventAsync).not.toHaveBeenCalled();
 });

@@ -3,7 +3,7 @@ import { subDays } from 'date-fns/subDays';
 import { registerRootComponent } from 'expo';
 import * as Notifications from 'expo-notifications';
 import '../../index';
-import { openPicker } from './support/picker';
+import { getPickerProps } from './support/dateTimePicker';
 
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 
@@ -12,6 +12,7 @@ jest.mock('expo-linking', () => ({
   createURL: (path) => `fondays://${path}`,
 }));
 
+const [[Root]] = registerRootComponent.mock.calls;
 const PATIENCE = { timeout: 20_000 };
 const sees = (text) => screen.findAllByText(text, {}, PATIENCE);
 const tap = async (name, role = 'button') => {
@@ -21,14 +22,13 @@ const tap = async (name, role = 'button') => {
 
 test('the production entry goes from onboarding to Home, and a reminder reopens it at its screen', async () => {
   jest.useRealTimers();
-  const [[Root]] = registerRootComponent.mock.calls;
   const requests = jest.spyOn(globalThis, 'fetch');
   const errors = jest.spyOn(console, 'error');
   render(<Root />);
 
   await tap(/^Couple/);
   await tap('Start date');
-  await act(async () => openPicker().onValueChange({}, subDays(new Date(), 99)));
+  await act(async () => getPickerProps().onValueChange({}, subDays(new Date(), 99)));
   fireEvent.changeText(screen.getByLabelText('Your name'), 'Alex');
   fireEvent.changeText(screen.getByLabelText("Partner's name"), 'Sam');
   await tap('Continue');

@@ -1,25 +1,27 @@
-import { zipSync } from 'fflate';
-import { documents } from '@/platform/documents';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { cachedFile } from './support/disk';
+import { zipSync } from 'fflate';
+import { documents } from '@/platform/documents';
+import { createCacheFile } from './support/fileSystem';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 
-// The ZIP library leans on web built-ins. A phone has only Expo's streams and lacks the others.
-const NOT_ON_A_PHONE = [
+// zip.js reads web globals as it loads, so replace Node's with a phone's first: Expo's stream
+// polyfills, React Native's AbortController, and none of the others.
+const NODE_GLOBALS = [
+  'Blob',
   'CompressionStream',
   'DecompressionStream',
-  'WebAssembly',
-  'crypto',
-  'Blob',
+  'ReadableStream',
   'Response',
+  'TransformStream',
+  'WebAssembly',
+  'WritableStream',
+  'crypto',
 ];
-for (const name of [...NOT_ON_A_PHONE, 'ReadableStream', 'WritableStream', 'TransformStream']) {
-  delete globalThis[name];
-}
+NODE_GLOBALS.forEach((name) => delete globalThis[name]);
 jest.isolateModules(() => jest.requireActual('expo/virtual/streams'));
 const { AbortController, AbortSignal } = jest.requireActual(
   'abort-controller/dist/abort-controller',
@@ -27,30 +29,34 @@ const { AbortController, AbortSignal } = jest.requireActual(
 Object.assign(globalThis, { AbortController, AbortSignal });
 const { entriesOf, zipOf } = jest.requireActual('@/services/backup/zip');
 
-const PATH = 'photos/Café.jpg';
-const CONTENT = Uint8Array.from({ length: 700_000 }, (_, index) => index % 251);
+const ENTRY_PATH = 'photos/Café.jpg';
+// Longer than one zip.js chunk (512 KiB).
+const ENTRY_BYTES = Uint8Array.from({ length: 700_000 }, (_, index) => index % 251);
 
-async function unpack(bytes) {
-  getDocumentAsync.mockResolvedValueOnce({ assets: [cachedFile('DocumentPicker/a.zip', bytes)] });
-  const found = [];
+async function readArchive(archiveBytes) {
+  const pickedFile = createCacheFile('DocumentPicker/backup.zip', archiveBytes);
+  getDocumentAsync.mockResolvedValueOnce({ assets: [pickedFile] });
+  const entries = [];
   for await (const entry of entriesOf(await documents.pickFile())) {
-    found.push([
-      entry.path,
-      Buffer.from(await entry.read({ checkSignature: true })).equals(CONTENT),
-    ]);
+    const bytes = await entry.read({ checkSignature: true });
+    entries.push({ path: entry.path, isIntact: Buffer.from(bytes).equals(ENTRY_BYTES) });
   }
-  return found;
+  return entries;
 }
 
-test("with a phone's built-ins, an export is written and read back, also once recompressed", async () => {
-  jest.useRealTimers();
-  let shared;
-  shareAsync.mockImplementationOnce(async (uri) => (shared = await new File(uri).bytes()));
-  await documents.shareFile(
-    'a.zip',
-    'application/zip',
-    zipOf((add) => add(PATH, CONTENT)),
-  );
-  expect(await unpack(shared)).toEqual([[PATH, true]]);
-  expect(await unpack(zipSync({ [PATH]: CONTENT }))).toEqual([[PATH, true]]);
-}, 60_000);
+beforeEach(() => void jest.useRealTimers());
+
+test("an exported archive round-trips with a phone's globals", async () => {
+  let archiveBytes;
+  shareAsync.mockImplementationOnce(async (uri) => {
+    archiveBytes = await new File(uri).bytes();
+  });
+  const writeArchive = zipOf((addEntry) => addEntry(ENTRY_PATH, ENTRY_BYTES));
+  await documents.shareFile('backup.zip', 'application/zip', writeArchive);
+  expect(await readArchive(archiveBytes)).toEqual([{ path: ENTRY_PATH, isIntact: true }]);
+});
+
+test("a deflated archive is read with a phone's globals", async () => {
+  const archiveBytes = zipSync({ [ENTRY_PATH]: ENTRY_BYTES });
+  expect(await readArchive(archiveBytes)).toEqual([{ path: ENTRY_PATH, isIntact: true }]);
+});

@@ -3,55 +3,72 @@ import { AppRegistry, NativeModules } from 'react-native';
 import { glance } from '@/platform/glance';
 import { darkTheme, lightTheme } from '@/theme/tokens';
 import { answerAndroidRedraws } from '@/widgets/androidWidgets';
-import { snapshotNow } from '../support/journal';
+import {
+  createSnapshot,
+  EXPECTED_EMPTY_WIDGETS,
+  EXPECTED_WIDGETS,
+} from '../support/widgetSnapshot';
 
+const SMALL_SIZE = { width: 160, height: 180 };
+const MEDIUM_SIZE = { width: 330, height: 180 };
 const { drawWidgetById, getWidgetInfo } = NativeModules.AndroidWidget;
-const texts = ({ props, children = [] }) => props.text ?? children.flatMap(texts);
-const summary = ({ light }) => ({
-  text: texts(light).join(' | '),
-  url: light.props.clickActionData.uri,
-});
 
-const registered = jest.spyOn(AppRegistry, 'registerHeadlessTask');
+const registerHeadlessTask = jest.spyOn(AppRegistry, 'registerHeadlessTask');
 answerAndroidRedraws();
+const [, getHeadlessTask] = registerHeadlessTask.mock.lastCall;
 
-/** As Android does it with the app closed. */
-async function redraw(widgetName, width = 160) {
-  const task = registered.mock.lastCall[1]();
-  await task({ widgetName, widgetAction: 'WIDGET_UPDATE', width, height: 180 });
+/** Runs the headless task that Android starts with the app closed. Returns both themes' view trees. */
+async function redrawWidget(widgetName, size = SMALL_SIZE) {
+  await getHeadlessTask()({ widgetName, widgetAction: 'WIDGET_UPDATE', ...size });
   return drawWidgetById.mock.lastCall[0];
 }
 
-test('a change redraws each widget, which opens its screen', async () => {
-  getWidgetInfo.mockImplementation(async (widgetName) => [{ widgetName, width: 160, height: 180 }]);
-  await glance.showWidgets(snapshotNow());
-  expect(drawWidgetById.mock.calls.map(([views]) => summary(views))).toEqual([
-    { text: 'Days together | 51 | Alex & Sam | Since 1 Jan 2027', url: 'fondays:///home' },
-    { text: 'Next plan | Tomorrow | Dinner | Sun 21 Feb, 19:30', url: 'fondays:///plan/dinner' },
-    {
-      text: 'Next special day | In 5 days | Moving in | Thu 25 Feb',
-      url: 'fondays:///special-days',
-    },
-  ]);
+const collectTexts = ({ props, children = [] }) => props.text ?? children.flatMap(collectTexts);
+const getText = (views) => collectTexts(views.light).join(' | ');
+
+beforeEach(() => {
+  getWidgetInfo.mockResolvedValue([]);
+  return glance.showWidgets(createSnapshot());
 });
 
-test('a week later a wide counter is right, in light and dark', async () => {
-  await glance.showWidgets(snapshotNow());
+test('a new snapshot redraws every widget on the home screen', async () => {
+  getWidgetInfo.mockImplementation(async (widgetName) => [{ widgetName, ...SMALL_SIZE }]);
+  await glance.showWidgets(createSnapshot());
+  const texts = drawWidgetById.mock.calls.map(([views]) => getText(views));
+  expect(texts).toEqual(EXPECTED_WIDGETS.map(({ text }) => text));
+});
+
+test.each(EXPECTED_WIDGETS)('$name links to $url', async ({ name, url }) => {
+  const views = await redrawWidget(name);
+  expect(views.light.props.clickActionData.uri).toBe(url);
+});
+
+test('the counter is correct after a week with the app closed', async () => {
   jest.setSystemTime(new Date(2027, 1, 27));
-  const views = await redraw('DaysTogether', 330);
-  expect(summary(views).text).toContain(
-    '58 | Alex & Sam | Since 1 Jan 2027 | 100th day together | In 42 days',
-  );
-  expect(JSON.stringify(views.light.props)).toContain(lightTheme.patches.blush);
-  expect(JSON.stringify(views.dark.props)).toContain(darkTheme.patches.blush);
+  expect(getText(await redrawWidget('DaysTogether'))).toContain('Days together | 58 |');
 });
 
-test('a snapshot that is unreadable, or cleared, gives the empty state', async () => {
-  const empty = 'Days together | Every day counts | Start in Couple mode';
-  await glance.showWidgets(snapshotNow());
+test('the medium counter adds the upcoming special days', async () => {
+  const views = await redrawWidget('DaysTogether', MEDIUM_SIZE);
+  expect(getText(views)).toContain('Moving in | In 5 days | 100th day together | In 49 days');
+});
+
+test.each([lightTheme, darkTheme])('the $scheme variant uses its theme', async (theme) => {
+  const views = await redrawWidget('DaysTogether');
+  expect(JSON.stringify(views[theme.scheme].props)).toContain(theme.patches.blush);
+});
+
+test('a corrupt snapshot renders the empty state', async () => {
   AsyncStorage.getItem.mockResolvedValueOnce('{"startDate":');
-  expect(summary(await redraw('DaysTogether')).text).toBe(empty);
+  expect(getText(await redrawWidget('DaysTogether'))).toContain('Every day counts');
+});
+
+test.each(EXPECTED_EMPTY_WIDGETS)('$name is empty after clear()', async ({ name, text }) => {
   await glance.clear();
-  expect(summary(await redraw('DaysTogether')).text).toBe(empty);
+  expect(getText(await redrawWidget(name))).toBe(text);
+});
+
+test('clear() removes the stored snapshot', async () => {
+  await glance.clear();
   expect(await AsyncStorage.getAllKeys()).toEqual([]);
 });

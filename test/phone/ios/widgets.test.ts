@@ -1,45 +1,59 @@
 import { runInNewContext } from 'node:vm';
 import * as modifiers from '@expo/ui/swift-ui/modifiers';
-import { stored } from 'expo-widgets';
-import { WIDGET_NAMES } from '@/domain/glance/catalogue';
+import { storedWidgets } from 'expo-widgets';
 import { glance } from '@/platform/glance';
 import { darkTheme, lightTheme } from '@/theme/tokens';
-import { snapshotNow } from '../support/journal';
+import {
+  createSnapshot,
+  EXPECTED_EMPTY_WIDGETS,
+  EXPECTED_WIDGETS,
+} from '../support/widgetSnapshot';
 
-const element = (type, props) => ({ type, ...props });
-const flatten = (node) => [node, ...[node.children ?? []].flat(Infinity).flatMap(flatten)];
+const createElement = (type, props) => ({ type, ...props });
+const flattenTree = (node) => [node, ...[node.children ?? []].flat(Infinity).flatMap(flattenTree)];
 
-/** Runs the stored layout as the widget extension does: as text, away from the app's modules. */
-function draw(name, { at = new Date(), widgetFamily = 'systemSmall', colorScheme, props } = {}) {
-  const { layout, timeline } = stored.get(name);
-  const render = runInNewContext(`(${layout})`, {
-    ...modifiers,
-    ...{ Text: 'Text', HStack: 'HStack', VStack: 'VStack', Spacer: 'Spacer' },
-    ...{ _jsx: element, _jsxs: element, _jsxDEV: element, _jsxFileName: 'widget' },
-  });
-  const entry = timeline.findLast(({ date }) => date <= at);
-  const nodes = flatten(render(props ?? entry.props, { widgetFamily, colorScheme }));
-  const modifier = (type) => nodes[0].modifiers.find(({ $type }) => $type === type);
+const EXTENSION_GLOBALS = {
+  ...modifiers,
+  Text: 'Text',
+  HStack: 'HStack',
+  VStack: 'VStack',
+  Spacer: 'Spacer',
+  _jsx: createElement,
+  _jsxs: createElement,
+  _jsxDEV: createElement,
+  _jsxFileName: 'widget',
+};
+
+/** Evaluates the stored layout source in an isolated context, as the widget extension does. */
+function renderWidget(name, options = {}) {
+  const { now = new Date(), widgetFamily = 'systemSmall', colorScheme, props } = options;
+  const { layout, timeline } = storedWidgets.get(name);
+  const renderLayout = runInNewContext(`(${layout})`, { ...EXTENSION_GLOBALS });
+  const entry = timeline.findLast(({ date }) => date <= now);
+  const root = renderLayout(props ?? entry.props, { widgetFamily, colorScheme });
+  const findModifier = (type) => root.modifiers.find(({ $type }) => $type === type);
   return {
-    text: nodes.filter((node) => typeof node === 'string').join(' | '),
-    url: modifier('widgetURL')?.url,
-    wash: modifier('containerBackground').style.colors,
+    text: flattenTree(root)
+      .filter((node) => typeof node === 'string')
+      .join(' | '),
+    url: findModifier('widgetURL')?.url,
+    backgroundColors: findModifier('containerBackground').style.colors,
   };
 }
 
-beforeEach(() => glance.showWidgets(snapshotNow()));
+beforeEach(() => glance.showWidgets(createSnapshot()));
 
-test('each widget shows its content and opens its screen', () => {
-  expect(WIDGET_NAMES.map((name) => draw(name))).toMatchObject([
-    { text: 'Days together | 51 | Alex & Sam | Since 1 Jan 2027', url: 'fondays:///home' },
-    { text: 'Next plan | Tomorrow | Dinner | Sun 21 Feb, 19:30', url: 'fondays:///plan/dinner' },
-    {
-      text: 'Next special day | In 5 days | Moving in | Thu 25 Feb',
-      url: 'fondays:///special-days',
-    },
-  ]);
-  expect(draw('DaysTogether').wash).toContain(lightTheme.patches.blush);
-  expect(draw('DaysTogether', { colorScheme: 'dark' }).wash).toContain(darkTheme.patches.blush);
+test.each(EXPECTED_WIDGETS)('$name shows its content', ({ name, text }) => {
+  expect(renderWidget(name).text).toBe(text);
+});
+
+test.each(EXPECTED_WIDGETS)('$name links to $url', ({ name, url }) => {
+  expect(renderWidget(name).url).toBe(url);
+});
+
+test.each([lightTheme, darkTheme])('the $scheme variant uses its theme', ({ scheme, patches }) => {
+  const { backgroundColors } = renderWidget('DaysTogether', { colorScheme: scheme });
+  expect(backgroundColors).toContain(patches.blush);
 });
 
 test.each([
@@ -47,24 +61,31 @@ test.each([
   ['accessoryCircular', '58 | days'],
   ['accessoryRectangular', '58 days | Since 1 Jan 2027'],
   ['accessoryInline', '58 days'],
-])('as %s the counter is right at midnight a week later', (widgetFamily, text) => {
-  expect(draw('DaysTogether', { widgetFamily, at: new Date(2027, 1, 27) }).text).toContain(text);
+])('the %s counter is correct at midnight a week later', (widgetFamily, expectedText) => {
+  const { text } = renderWidget('DaysTogether', { widgetFamily, now: new Date(2027, 1, 27) });
+  expect(text).toContain(expectedText);
 });
 
-test('a placeholder and the empty states draw', async () => {
-  expect(draw('NextPlan', { props: {} }).text).toBe('Fondays');
-  await glance.clear();
-  expect(draw('NextPlan').text).toBe('Next plan | Nothing planned yet | Tap to make a plan');
-  expect(JSON.stringify([...stored])).not.toMatch(/Alex|Dinner|Moving/);
+test("WidgetKit's placeholder, which has no props, renders", () => {
+  expect(renderWidget('NextPlan', { props: {} }).text).toBe('Fondays');
 });
 
-test('no timeline holds a null, on which UserDefaults would end the app', async () => {
-  const timelines = () =>
-    JSON.stringify(
-      [...stored.values()].map(({ timeline }) => timeline),
-      (_, value) => value ?? null,
-    );
-  expect(timelines()).not.toContain('null');
+test.each(EXPECTED_EMPTY_WIDGETS)('$name is empty after clear()', async ({ name, text }) => {
   await glance.clear();
-  expect(timelines()).not.toContain('null');
+  expect(renderWidget(name).text).toBe(text);
+});
+
+test('clear() leaves no journal text in any timeline', async () => {
+  await glance.clear();
+  expect(JSON.stringify([...storedWidgets])).not.toMatch(/Alex|Dinner|Moving/);
+});
+
+// UserDefaults raises an exception on a property list that contains null.
+test.each([
+  ['a populated', createSnapshot],
+  ['an empty', () => null],
+])('%s timeline contains no null or undefined', async (_, getSnapshot) => {
+  await glance.showWidgets(getSnapshot());
+  const timelines = [...storedWidgets.values()].map(({ timeline }) => timeline);
+  expect(JSON.stringify(timelines, (_key, value) => value ?? null)).not.toContain('null');
 });

@@ -5,10 +5,10 @@ module.exports = ({ template }) => ({
   visitor: {
     CallExpression(call, { filename }) {
       if (!call.get('callee').matchesPattern('require.context')) return;
-      const folder = JSON.stringify(path.resolve(filename, '..', call.node.arguments[0].value));
+      const directory = JSON.stringify(path.resolve(filename, '..', call.node.arguments[0].value));
       call.replaceWith(
-        template.expression.ast(`Object.assign((name) => require(${folder} + '/' + name), {
-          keys: () => require('node:fs').readdirSync(${folder}, { recursive: true })
+        template.expression.ast(`Object.assign((name) => require(${directory} + '/' + name), {
+          keys: () => require('node:fs').readdirSync(${directory}, { recursive: true })
             .filter((name) => name.includes('.'))
             .map((name) => './' + name),
         })`),

@@ -1,5 +1,5 @@
-// The native side of a phone, where jest-expo has none. Files and AsyncStorage use their libraries'
-// own stand-ins; the rest answers as a phone that allows everything, until a test says otherwise.
+// Mocks of the native modules that jest-expo doesn't cover. The file system, AsyncStorage and safe
+// areas use their libraries' own mocks. Every permission is granted unless a test overrides it.
 /* eslint-disable @typescript-eslint/no-require-imports -- A mock's factory can't import. */
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -30,8 +30,8 @@ jest.mock('expo-crypto', () => ({
 jest.mock('expo-secure-store', () => {
   const keychain = new Map();
   return {
-    AFTER_FIRST_UNLOCK: 'movable',
-    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this device only',
+    AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+    AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
     getItemAsync: jest.fn(async (name) => keychain.get(name) ?? null),
     setItemAsync: jest.fn(async (name, value) => void keychain.set(name, value)),
     deleteItemAsync: async (name) => void keychain.delete(name),
@@ -45,11 +45,14 @@ jest.mock('expo-screen-capture', () => ({
   disableAppSwitcherProtectionAsync: jest.fn(),
 }));
 
-jest.mock('expo-calendar', () => ({
-  requestCalendarPermissions: jest.fn(async () => ({ granted: true })),
-  getDefaultCalendarSync: jest.fn(),
-  getCalendars: jest.fn(),
-  ExpoCalendarEvent: { get: jest.fn() },
+jest.mock('expo-calendar/legacy', () => ({
+  requestCalendarPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getDefaultCalendarAsync: jest.fn(),
+  getCalendarsAsync: jest.fn(),
+  getEventAsync: jest.fn(),
+  createEventAsync: jest.fn(),
+  updateEventAsync: jest.fn(),
+  deleteEventAsync: jest.fn(),
 }));
 
 jest.mock('expo-image-picker', () => ({
@@ -87,11 +90,11 @@ jest.mock('expo-notifications', () => {
 });
 
 jest.mock('expo-widgets', () => {
-  const stored = new Map();
+  const storedWidgets = new Map();
   return {
-    stored,
+    storedWidgets,
     createWidget: jest.fn((name, layout) => ({
-      updateTimeline: (timeline) => stored.set(name, { layout, timeline }),
+      updateTimeline: (timeline) => storedWidgets.set(name, { layout, timeline }),
     })),
   };
 });
@@ -111,4 +114,7 @@ Object.defineProperties(
 );
 require('react-native').AppState.currentState = 'active';
 
-beforeEach(() => void jest.useFakeTimers({ now: new Date(2027, 1, 20, 10) }));
+beforeEach(() => {
+  jest.clearAllMocks();
+  jest.useFakeTimers({ now: new Date(2027, 1, 20, 10) });
+});

@@ -11,6 +11,7 @@ import { DateTimeInput } from './DateTimeInput';
 import { documents } from './documents';
 import { glance } from './glance';
 import { graphics } from './graphics';
+import './inactiveScreens';
 import { ownerCheck, screenGuard } from './security';
 import { files, secrets, storage } from './storage';
 import { system } from './system';

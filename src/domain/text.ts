@@ -2,9 +2,16 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : a > b ? 1 : 0;
 }
 
+// On Android, `toLocaleString` constructs a native formatter on every call.
+const countFormat = new Intl.NumberFormat('en');
+
+export function formatCount(count: number): string {
+  return countFormat.format(count);
+}
+
 /** "1 day", "1,200 days", "2 memories". */
 export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${count.toLocaleString('en')} ${count === 1 ? one : many}`;
+  return `${formatCount(count)} ${count === 1 ? one : many}`;
 }
 
 // Letters whose accent Unicode does not split off, and the quotes that phone keyboards curl.

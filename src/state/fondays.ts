@@ -1,3 +1,4 @@
+import { openJournalOf } from '@/domain/journals';
 import { wipeDevice } from '@/services/deviceFormat';
 import type { Services } from '@/services/services';
 import { openAccount, type Account } from './account/account';
@@ -22,6 +23,20 @@ export interface Fondays extends Core {
   eraseDevice(prepare?: (fresh: Fondays) => Promise<void>): Promise<void>;
 }
 
+/** Loads the small collections that Home shows above the fold, so that it renders in one pass. */
+async function preloadHome({ settings, records }: Core): Promise<void> {
+  const { journals } = settings.getState();
+  const openJournalId = openJournalOf(journals)?.id ?? '';
+  await Promise.all([
+    ...journals.map(({ id }) => records.entries(id, 'couple')),
+    // Home reports a read error of these itself, with a retry button.
+    Promise.allSettled([
+      records.entries(openJournalId, 'specialDay'),
+      records.entries(openJournalId, 'plan'),
+    ]),
+  ]);
+}
+
 export async function openFondays(
   services: Services,
   onReplaced: (next: Promise<Fondays>) => void,
@@ -31,8 +46,7 @@ export async function openFondays(
     openAccount(core),
     openPrivacy(core),
     openPlanCalendar(core),
-    // Home's counter is the first thing drawn.
-    ...core.settings.getState().journals.map(({ id }) => core.records.entries(id, 'couple')),
+    preloadHome(core),
   ]);
   const glance = await openGlance({ ...core, privacy });
 

@@ -1,12 +1,11 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loading } from '@/state/recordHooks';
 import { space } from '@/theme/tokens';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column } from './layout';
 import { LoadState } from './LoadState';
-import { RestWhileHidden } from './RestWhileHidden';
 import { Screen } from './Screen';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { Section } from './Section';
@@ -27,6 +26,8 @@ interface ListScreenProps<Item> extends FrameProps {
 }
 
 const GUTTER = space.md / 2;
+// FlashList computes a layout for every item in `data`, so it gets the rest only once the user scrolls.
+const FIRST_PAGE_LENGTH = 120;
 
 /** A section of a list's items, or nothing if it would be empty. */
 export function titled<Item>(title: string, items: readonly Item[]): (Item | string)[] {
@@ -35,10 +36,13 @@ export function titled<Item>(title: string, items: readonly Item[]): (Item | str
 
 /** A screen whose list mounts only what is in view. */
 export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>): ReactNode {
-  const { items, renderItem, columns = 1, view, loading, empty, lead, ...frame } = props;
+  const { items, renderItem, columns = 1, view = '', loading, empty, lead, ...frame } = props;
   const trouble = loading && loading.status !== 'ready' && <LoadState {...loading} />;
   const list = useRef<FlashListRef<Item | string>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
+  const firstPage = useMemo(() => items.slice(0, FIRST_PAGE_LENGTH), [items]);
+  const [expandedView, setExpandedView] = useState<string>();
+  const isTruncated = items.length > FIRST_PAGE_LENGTH && expandedView !== view;
 
   if (items.length === 0) {
     return trouble ? (
@@ -52,42 +56,39 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
   return (
     <ScreenFrame {...frame}>
       {({ contentContainerStyle, ...scroll }) => (
-        <RestWhileHidden>
-          <FlashList
-            ref={list}
-            {...scroll}
-            contentContainerStyle={[
-              contentContainerStyle,
-              { paddingHorizontal: space.xl - GUTTER },
-            ]}
-            data={items}
-            numColumns={columns}
-            // A new record at the top should come into view, not push the list down unseen.
-            maintainVisibleContentPosition={{ disabled: true }}
-            keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
-            getItemType={(item) => typeof item}
-            overrideItemLayout={(layout, item) => {
-              layout.span = typeof item === 'string' ? columns : 1;
-            }}
-            ListHeaderComponent={
-              trouble || lead ? (
-                <Column style={styles.cell}>
-                  {trouble}
-                  {lead}
-                </Column>
-              ) : null
-            }
-            renderItem={({ item }) =>
-              typeof item === 'string' ? (
-                <View style={styles.title}>
-                  <Section title={item} />
-                </View>
-              ) : (
-                <View style={styles.cell}>{renderItem(item)}</View>
-              )
-            }
-          />
-        </RestWhileHidden>
+        <FlashList
+          ref={list}
+          {...scroll}
+          contentContainerStyle={[contentContainerStyle, { paddingHorizontal: space.xl - GUTTER }]}
+          data={isTruncated ? firstPage : items}
+          onEndReached={isTruncated ? () => setExpandedView(view) : null}
+          onEndReachedThreshold={4}
+          numColumns={columns}
+          // A new record at the top should come into view, not push the list down unseen.
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyExtractor={(item) => (typeof item === 'string' ? item : item.id)}
+          getItemType={(item) => typeof item}
+          overrideItemLayout={(layout, item) => {
+            layout.span = typeof item === 'string' ? columns : 1;
+          }}
+          ListHeaderComponent={
+            trouble || lead ? (
+              <Column style={styles.cell}>
+                {trouble}
+                {lead}
+              </Column>
+            ) : null
+          }
+          renderItem={({ item }) =>
+            typeof item === 'string' ? (
+              <View style={styles.title}>
+                <Section title={item} />
+              </View>
+            ) : (
+              <View style={styles.cell}>{renderItem(item)}</View>
+            )
+          }
+        />
       )}
     </ScreenFrame>
   );

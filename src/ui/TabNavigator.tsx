@@ -1,4 +1,3 @@
-import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -29,7 +28,6 @@ export function TabNavigator({ tabs, buttons }: TabNavigatorProps): ReactNode {
     <TabButtonsContext value={buttons}>
       <Tabs
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
         tabBar={({ state, navigation }) => (
           <TabBar
             tabs={tabs}
@@ -44,11 +42,6 @@ export function TabNavigator({ tabs, buttons }: TabNavigatorProps): ReactNode {
       </Tabs>
     </TabButtonsContext>
   );
-}
-
-/** Tabs are see-through, so the ones behind are hidden. */
-function Scene({ children }: { children: ReactNode }): ReactNode {
-  return <View style={{ flex: 1, display: useIsFocused() ? 'flex' : 'none' }}>{children}</View>;
 }
 
 interface TabBarProps {

@@ -118,29 +118,37 @@ test('a memory takes ten photos, and a denied permission is explained', async ({
   await phone.sees('There was room for 10 more photos', '10 of 10');
 });
 
-test('the grid runs newest first, mounts only what is in view, and keeps its place', async ({
-  openPhone,
-}) => {
-  const records = Array.from({ length: 2000 }, (_, n) => ({
+test.describe('a grid of 2,000 memories', () => {
+  const records = Array.from({ length: 2000 }, (_, index) => ({
     kind: 'memory',
-    data: { title: `Number ${n}`, date: plusDays('2020-03-01', n), authorId: 'owner' },
+    data: { title: `Number ${index}`, date: plusDays('2020-03-01', index), authorId: 'owner' },
   }));
-  const phone = await openPhone({ ...atMemories, seed: { couple: COUPLE, records } });
-  const cards = phone.control(/^Number/);
-  await expect(cards.first()).toHaveAccessibleName(/^Number 1999/);
-  await cards.first().hover();
-  await phone.page.mouse.wheel(0, 20_000);
-  await phone.seesNo('Number 1999');
-  const inView = () =>
-    phone.page.evaluate(() =>
-      [300, 420, 500]
-        .map((y) => document.elementFromPoint(100, y).closest('button')?.ariaLabel)
-        .find(Boolean),
-    );
-  await expect.poll(inView).toBeTruthy();
-  const opened = await inView();
+  const options = { ...atMemories, seed: { couple: COUPLE, records } };
 
-  await phone.tap(opened, 'Back', 'Home', 'Memories');
-  await expect(phone.control(opened)).toBeInViewport();
-  expect(await cards.count()).toBeLessThan(40);
+  async function scrollDown({ page }, distance) {
+    await page.mouse.move(100, 400);
+    await page.mouse.wheel(0, distance);
+  }
+
+  test('starts with the newest', async ({ openPhone }) => {
+    const phone = await openPhone(options);
+    await expect(phone.control(/^Number/).first()).toHaveAccessibleName(/^Number 1999/);
+  });
+
+  test('scrolls to the oldest with a bounded number of mounted cards', async ({ openPhone }) => {
+    const phone = await openPhone(options);
+    await expect(async () => {
+      await scrollDown(phone, 500_000);
+      await expect(phone.control('Number 0')).toBeInViewport({ timeout: 300 });
+    }).toPass({ intervals: [0] });
+    expect(await phone.control(/^Number/).count()).toBeLessThan(40);
+  });
+
+  test('keeps its scroll position behind other screens', async ({ openPhone }) => {
+    const phone = await openPhone(options);
+    await phone.sees('Number 1999');
+    await scrollDown(phone, 2500);
+    await phone.tap('Number 1979', 'Back', 'Home', 'Memories');
+    await expect(phone.control('Number 1979')).toBeInViewport();
+  });
 });

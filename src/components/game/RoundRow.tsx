@@ -2,6 +2,7 @@ import { router, type Href } from 'expo-router';
 import { memo, type ReactNode } from 'react';
 import { daysBetween, type Day } from '@/domain/days';
 import { countdown } from '@/domain/formats';
+import { questionFor } from '@/domain/game/questions';
 import { capitalised } from '@/domain/text';
 import { useApp, useToday } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
@@ -17,22 +18,24 @@ import { useRound } from './useRound';
 /** A round's question and where it stands. Today's leads to the Game tab, any other to its own screen. */
 export const RoundRow = memo(function RoundRow({ date }: { date: Day }): ReactNode {
   const { formats } = useApp();
-  const { readOnly } = useJournal();
+  const { id: coupleId, readOnly } = useJournal();
   const daysAway = daysBetween(useToday(), date);
   const { round, loading } = useRound(date);
-  if (!round) return <LoadState {...loading} />;
+  if (loading.status === 'failed') return <LoadState {...loading} />;
 
+  // The question depends on the date alone, so it renders while the answers are still loading.
+  const question = round?.question ?? questionFor(coupleId, date);
   const isLive = daysAway === 0 && !readOnly;
   const route: Href = isLive ? '/game' : { pathname: '/round/[date]', params: { date } };
-  const category = CATEGORY_LOOKS[round.question.category];
-  const standing = standingLook(round, readOnly);
+  const category = CATEGORY_LOOKS[question.category];
+  const standing = round ? standingLook(round, readOnly) : { label: '…' };
   const day =
     Math.abs(daysAway) <= 1 ? capitalised(countdown(daysAway)) : formats.shortWeekday(date);
   return (
     <Card
       padding="lg"
       gap="sm"
-      label={`${day}, ${standing.label}, ${round.question.text}`}
+      label={`${day}, ${standing.label}, ${question.text}`}
       onPress={() => router.navigate(route)}
     >
       <Row wrap gap="sm" justify="space-between">
@@ -44,7 +47,7 @@ export const RoundRow = memo(function RoundRow({ date }: { date: Day }): ReactNo
         </Row>
         <Chip {...standing} />
       </Row>
-      <Text variant={isLive ? 'heading' : 'strong'}>{round.question.text}</Text>
+      <Text variant={isLive ? 'heading' : 'strong'}>{question.text}</Text>
     </Card>
   );
 });

@@ -1,21 +1,16 @@
 import { useMemo, type ReactNode } from 'react';
 import { counted } from '@/domain/text';
-import { useApp } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
 import { useEntries } from '@/state/recordHooks';
 import { ListScreen } from '@/ui/ListScreen';
 import { addAction, KIND_LOOKS } from '../records/kindLooks';
-import { withMonths } from '../records/withMonths';
+import { insertYearTitles } from '../records/withMonths';
 import { MemoryCard } from './MemoryCard';
 
 export function MemoryGrid(): ReactNode {
-  const { formats } = useApp();
   const journal = useJournal();
   const { entries, ...loading } = useEntries(journal.id, 'memory');
-  const items = useMemo(
-    () => withMonths(entries, ({ data }) => data.date, formats),
-    [entries, formats],
-  );
+  const items = useMemo(() => insertYearTitles(entries, ({ data }) => data.date), [entries]);
   return (
     <ListScreen
       overline={entries.length > 0 ? counted(entries.length, 'moment') : 'Your story'}

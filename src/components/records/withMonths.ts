@@ -1,21 +1,37 @@
 import type { Day } from '@/domain/days';
 import type { Formats } from '@/domain/formats';
 
-/** Puts each month's name before its first item, as the section titles of a `ListScreen`. */
+/** Starts a section of a `ListScreen` wherever the first `prefixLength` characters of the day change. */
+function insertTitles<Item>(
+  items: readonly Item[],
+  getDay: (item: Item) => Day,
+  prefixLength: number,
+  formatTitle: (prefix: string) => string,
+): (Item | string)[] {
+  const rows: (Item | string)[] = [];
+  let prefix: string | undefined;
+  for (const item of items) {
+    const day = getDay(item);
+    if (prefix === undefined || !day.startsWith(prefix)) {
+      prefix = day.slice(0, prefixLength);
+      rows.push(formatTitle(prefix));
+    }
+    rows.push(item);
+  }
+  return rows;
+}
+
+export function insertYearTitles<Item>(
+  items: readonly Item[],
+  getDay: (item: Item) => Day,
+): (Item | string)[] {
+  return insertTitles(items, getDay, 'YYYY'.length, (year) => year);
+}
+
 export function withMonths<Item>(
   items: readonly Item[],
-  dayOf: (item: Item) => Day,
+  getDay: (item: Item) => Day,
   formats: Formats,
 ): (Item | string)[] {
-  const titled: (Item | string)[] = [];
-  let month = '-';
-  for (const item of items) {
-    const day = dayOf(item);
-    if (!day.startsWith(month)) {
-      month = day.slice(0, 7);
-      titled.push(formats.month(`${month}-01`));
-    }
-    titled.push(item);
-  }
-  return titled;
+  return insertTitles(items, getDay, 'YYYY-MM'.length, (month) => formats.month(`${month}-01`));
 }

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactNode } from 'react';
 import { searchWords } from '@/domain/search';
+import { formatCount } from '@/domain/text';
 import { useSetting } from '@/state/hooks';
 import { useModeJournal } from '@/state/journalHooks';
 import { ListScreen, titled } from '@/ui/ListScreen';
@@ -22,7 +23,7 @@ export function SearchScreen(): ReactNode {
   const items = useMemo(
     () =>
       results.flatMap(({ kind, entries }) =>
-        titled(`${KIND_LOOKS[kind].group} · ${entries.length.toLocaleString('en')}`, entries),
+        titled(`${KIND_LOOKS[kind].group} · ${formatCount(entries.length)}`, entries),
       ),
     [results],
   );

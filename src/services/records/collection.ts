@@ -10,6 +10,9 @@ import { resorted } from './resorted';
 // With the limit on a record's length, this keeps a chunk under Android's 2 MB for one value.
 const RECORDS_PER_CHUNK = 32;
 
+// Parsing this many takes a few milliseconds, so touches are handled between two reads.
+const CHUNKS_PER_READ = 32;
+
 export const RECORDS_KEY = 'records/';
 
 /** `damaged`: some chunks hold no readable records. `failed`: storage gave an error; try again. */
@@ -133,11 +136,15 @@ export class Collection {
 
   private async readChunks(): Promise<void> {
     const keys = this.keysAtLaunch.filter((key) => key.startsWith(this.prefix));
-    const texts = await this.storage.read(keys);
+    const chunks: (LocalRecord[] | undefined)[] = [];
+    for (let start = 0; start < keys.length; start += CHUNKS_PER_READ) {
+      const texts = await this.storage.read(keys.slice(start, start + CHUNKS_PER_READ));
+      chunks.push(...texts.map(parseChunk));
+    }
     this.status = 'ready';
     keys.forEach((key, index) => {
       const number = Number(key.slice(this.prefix.length));
-      const chunk = parseChunk(texts[index] ?? null);
+      const chunk = chunks[index];
       this.lastChunk = Math.max(this.lastChunk, number);
       if (chunk) this.chunks.set(number, chunk);
       else this.status = 'damaged';

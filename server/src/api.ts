@@ -44,6 +44,8 @@ export async function addRoutes(api: FastifyInstance, resources: Resources): Pro
   // Replies are typed by their schemas, so they need no second check on the way out.
   api.setSerializerCompiler(() => JSON.stringify);
   api.setErrorHandler(answerFailure);
+  // By default Fastify rejects a DELETE that has a JSON `content-type` and an empty body.
+  api.addHttpMethod('DELETE', { hasBody: false, overrideExisting: true });
   // Any origin may ask: there are no cookies, so a page gets nothing without a token of its own.
   await api.register(cors, {
     methods: ['GET', 'POST', 'DELETE'],

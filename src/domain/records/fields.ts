@@ -42,7 +42,9 @@ export const currency = z.string().regex(/^[A-Z]{3}$/, 'Choose a currency');
 export const amount = z.string().regex(/^\d{1,12}(\.\d{1,4})?$/, 'Enter an amount of 0 or more');
 export const instant = z.iso
   .datetime({ offset: true, error: 'Choose a date and time', abort: true })
-  .overwrite(toInstant);
+  .overwrite(toInstant)
+  // A UTC offset can move the year outside 0000 to 9999, where `toISOString` prefixes a sign.
+  .refine((value) => /^\d/.test(value), 'That year is out of range');
 export const day = z.iso
   .date({ error: 'Choose a date', abort: true })
   .refine((value) => value >= '1900' && value < '2200', 'Choose a year from 1900 to 2199');

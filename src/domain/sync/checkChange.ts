@@ -49,6 +49,8 @@ export function checkChange(sent: unknown): Change | ChangeResult {
     return refused(typeof changeId === 'string' ? changeId : '', describeIssue(parsed.error));
   }
   const change = parsed.data;
+  // The `id` of a couple record is its `journalId`, which the schema has lower-cased.
+  if (change.kind === 'couple') change.id = change.id.toLowerCase();
   const { changeId, kind, id, journalId, deletedAt } = change;
   if (kind === 'couple' || kind === 'profile') {
     const ownId = kind === 'couple' ? journalId : PROFILE_ID;

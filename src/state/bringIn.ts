@@ -22,25 +22,30 @@ export function canBeBroughtIn({ kind, deletedAt }: Original, journalId: string)
   return rulesOf(kind).role === 'content' && belongsIn(kind, journalId);
 }
 
-/** The record as it will stand in the destination. Its photos keep their ids, and so their files. */
-function copyOf(original: Original, { journalId, seats }: Destination): Original {
-  const { kind, id } = original;
-  const data: { authorId?: Seat; originId?: string } = { ...original.data };
-  if (data.authorId) data.authorId = seats[data.authorId];
-  // A copy of a copy is known by the first original, so that the two never both arrive.
-  data.originId ??= id;
-  const copyId = derivedUuid(`${journalId}/${data.originId}`, COPIES_NAMESPACE);
-  return { journalId, kind, id: copyId, deletedAt: null, data };
+/** The id of the first original, which every copy of a copy shares. */
+function getOriginId({ id, data }: Original): string {
+  return (data as { originId?: string } | null)?.originId ?? id;
 }
 
-/** Leaves alone every record that is already there, and gives the number that it added. */
+/** The record as it will stand in the destination. Its photos keep their ids, and so their files. */
+function copyOf(original: Original, { journalId, seats }: Destination): Original {
+  const originId = getOriginId(original);
+  const data: { authorId?: Seat; originId: string } = { ...original.data, originId };
+  if (data.authorId) data.authorId = seats[data.authorId];
+  const copyId = derivedUuid(`${journalId}/${originId}`, COPIES_NAMESPACE);
+  return { journalId, kind: original.kind, id: copyId, deletedAt: null, data };
+}
+
+/** Skips records whose copy or first original is in `destination`. Returns the number added. */
 export async function bringIn(
-  { edits }: Pick<Core, 'edits'>,
+  { edits, records }: Pick<Core, 'edits' | 'records'>,
   originals: readonly Original[],
   destination: Destination,
 ): Promise<number> {
+  const destinationIds = new Set((await records.all(destination.journalId)).map(({ id }) => id));
   const copies = originals
     .filter((original) => canBeBroughtIn(original, destination.journalId))
+    .filter((original) => !destinationIds.has(getOriginId(original)))
     .map((original) => copyOf(original, destination));
   let added = 0;
   await edits.revise(copies, (current, copy) => {

@@ -3,6 +3,7 @@ import type { FastifyInstance } from 'fastify';
 import { addRoutes, createApi } from './api';
 import { keepHouse } from './lib/housekeeping';
 import { migrate } from './lib/migrate';
+import { reapplyRevocations } from './lib/reapplyRevocations';
 import { gatherResources } from './lib/resources';
 import { blame, readSettings, SettingProblem } from './settings';
 
@@ -21,6 +22,7 @@ async function serve(): Promise<void> {
   const resources = gatherResources(settings, api.log);
   await resources.media.prepare().catch(blame('MEDIA_DIR'));
   await migrate(settings, path.join(__dirname, '../migrations')).catch(blame('DATABASE_URL'));
+  await reapplyRevocations(resources);
   await addRoutes(api, resources);
   await api
     .listen({ host: settings.HOST, port: settings.PORT, backlog: 4096 })

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { expect, onTestFinished, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Change } from '@/domain/sync/protocol';
 import type { RawClient } from '../../dev/stack/client';
 import { administer } from '../../dev/stack/database';
@@ -145,6 +145,42 @@ test('after a restore from an older backup, pulls start again and the gap can be
   await upload(owner, coupleId, photoId);
   expect(outcome(await partner.send('GET', `/media/${photoId}`))).toBe('ok');
   expect(await owner.push(lost)).toMatchObject([{ status: 'applied' }, { status: 'applied' }]);
+});
+
+describe('after a restore, a starting instance reapplies', () => {
+  test('a sign-out', async () => {
+    const phone = await server.signIn();
+    const tablet = await server.signIn(phone.email);
+    const restore = await backUp();
+    await tablet.call('DELETE', '/devices/current');
+    await restore();
+    await server.addInstance();
+    expect(outcome(await tablet.send('GET', '/sync/pull'))).toBe('signed_out');
+    expect(outcome(await phone.send('GET', '/sync/pull'))).toBe('ok');
+  });
+
+  test('an account deletion', async () => {
+    const { owner, partner } = await server.couple();
+    const restore = await backUp();
+    await owner.call('DELETE', '/account');
+    await restore();
+    await times(2, () => server.addInstance());
+    expect(outcome(await owner.send('GET', '/sync/pull'))).toBe('account_deleted');
+    expect((await partner.pull()).couples).toMatchObject([
+      { linkState: 'unlinked', ownerId: null },
+    ]);
+  });
+
+  test('the removal of a past journal', async () => {
+    const { owner, partner, coupleId } = await server.couple();
+    const restore = await backUp();
+    await partner.call('POST', '/couples/unlink', { coupleId });
+    await partner.call('POST', '/couples/leave', { coupleId });
+    await restore();
+    await server.addInstance();
+    expect(await partner.pull()).toMatchObject({ records: [], couples: [] });
+    expect((await owner.pull()).couples).toMatchObject([{ id: coupleId, linkState: 'unlinked' }]);
+  });
 });
 
 test("a cursor from before PostgreSQL's clean restart holds, and one from before a crash does not", async () => {

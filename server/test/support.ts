@@ -44,13 +44,15 @@ export function useServer(settings: Record<string, string> = {}) {
       const [owner, partner] = await Promise.all([signIn(), signIn()]);
       return { owner, partner, coupleId: await owner.startJournal(partner) };
     },
-    /** The names of all files in the media folder. */
+    /** The names of all files in MEDIA_DIR, except the revocation markers. */
     async files() {
       const entries = await readdir(stack.settings.MEDIA_DIR, {
         recursive: true,
         withFileTypes: true,
       });
-      return entries.filter((entry) => entry.isFile()).map(({ name }) => name);
+      return entries
+        .filter((entry) => entry.isFile() && !entry.parentPath.includes('revocations'))
+        .map(({ name }) => name);
     },
   };
 }

@@ -3,6 +3,7 @@ import type { Device } from '@/domain/sync/protocol';
 import { asked, type Sql } from './database';
 import { Refusal } from './refusal';
 import type { Resources } from './resources';
+import { recordRevocation } from './revocations';
 import { fingerprint } from './secrets';
 
 /** The signed-in device behind a request. */
@@ -48,14 +49,15 @@ export async function listDevices(sql: Sql, caller: Caller): Promise<Device[]> {
 }
 
 export async function signOut(
-  { db, wakeups }: Resources,
+  resources: Resources,
   userId: string,
   deviceId: string,
 ): Promise<void> {
-  const [ended] = await db.query(
+  const [ended] = await resources.db.query(
     'delete from devices where user_id = $1 and id::text = $2 returning id',
     [userId, deviceId],
   );
   if (!ended) throw new Refusal('not_found');
-  wakeups.wake([userId]);
+  resources.wakeups.wake([userId]);
+  await recordRevocation(resources, 'devices', deviceId);
 }

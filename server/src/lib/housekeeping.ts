@@ -6,6 +6,7 @@ import { DAYS_KEPT_AFTER_DELETION } from '@/domain/records/record';
 import type { Sql } from './database';
 import { lockJournal } from './journals';
 import { discardUnusedPhotos, removeDiscarded } from './photoRemoval';
+import { reapplyRevocations } from './reapplyRevocations';
 import type { Resources } from './resources';
 
 const DAYS_FOR_A_PHOTO_TO_BE_USED = 30;
@@ -40,6 +41,7 @@ function endPhotoTrials(tx: Sql, journalKey: string): Promise<{ id: string }[]> 
 
 async function tidy(resources: Resources, signal: AbortSignal): Promise<void> {
   const { db, media } = resources;
+  await reapplyRevocations(resources);
   const untidy = await db.query<{ key: string }>(
     `select journal_key as key from records where deleted_at <= $1 and data is not null
      union select journal_key from photo_files where on_trial and stored_at <= $2`,

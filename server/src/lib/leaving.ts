@@ -11,6 +11,7 @@ import { discardPaths } from './photoRemoval';
 import { parsed, RECORD, type Stored } from './records';
 import { Refusal } from './refusal';
 import type { Resources } from './resources';
+import { recordRevocation } from './revocations';
 import { forgetCode } from './signIn';
 
 /** Cuts the leaver's unrevealed answers down to what the other member is shown anyway. */
@@ -37,7 +38,11 @@ async function eraseHiddenAnswers(tx: Sql, holding: Holding): Promise<void> {
 }
 
 /** Empties the holder's seat. A journal that nobody holds is deleted, with its photos. */
-async function giveUp(resources: Resources, tx: Transaction, holding: Holding): Promise<void> {
+export async function removeMembership(
+  resources: Resources,
+  tx: Transaction,
+  holding: Holding,
+): Promise<void> {
   if (membersOf(holding).length === 1) {
     await tx.query('delete from journals where key = $1', [holding.key]);
     return discardPaths(resources, tx, [journalPath(holding.key)]);
@@ -49,8 +54,11 @@ async function giveUp(resources: Resources, tx: Transaction, holding: Holding): 
 
 export function leave(resources: Resources, userId: string, coupleId: string): Promise<void> {
   return changeHolding(resources, userId, coupleId, (tx, holding) => {
-    if (holding.linkState === 'unlinked') return giveUp(resources, tx, holding);
-    throw new Refusal('invalid_request', { message: 'Unlink this journal before removing it.' });
+    if (holding.linkState !== 'unlinked') {
+      throw new Refusal('invalid_request', { message: 'Unlink this journal before removing it.' });
+    }
+    tx.afterCommit(() => recordRevocation(resources, 'memberships', `${userId}.${holding.key}`));
+    return removeMembership(resources, tx, holding);
   });
 }
 
@@ -58,8 +66,9 @@ export function deleteAccount(resources: Resources, userId: string): Promise<voi
   return resources.db.transaction(async (tx) => {
     const { email } = await lockAccount(tx, userId);
     const holdings = await lockHoldings(tx, userId);
+    tx.afterCommit(() => recordRevocation(resources, 'accounts', userId));
     tx.afterCommit(() => resources.wakeups.wake(holdings.flatMap(membersOf)));
-    for (const holding of holdings) await giveUp(resources, tx, holding);
+    for (const holding of holdings) await removeMembership(resources, tx, holding);
     await forgetCode(tx, email);
     await forgetAttempts(tx, email, userId);
     await tx.query(

@@ -62,6 +62,11 @@ export class MediaFolder {
     return !!(await fs.stat(this.locate(name)).catch(unlessMissing));
   }
 
+  /** Returns no names if `directory` does not exist. */
+  async listFiles(directory: string): Promise<string[]> {
+    return (await fs.readdir(this.locate(directory)).catch(unlessMissing)) ?? [];
+  }
+
   remove(name: string): Promise<void> {
     return fs.rm(this.locate(name), { recursive: true, force: true });
   }

@@ -1,0 +1,30 @@
+// Sign-outs, account deletions and journal removals are also recorded as empty files in MEDIA_DIR,
+// where a database restore does not undo them. See reapplyRevocations.ts.
+import type { Resources } from './resources';
+
+/** The id of a `memberships` entry is `<userId>.<journalKey>`. The other kinds use the row's id. */
+type RevocationKind = 'devices' | 'accounts' | 'memberships';
+
+const getDirectory = (kind: RevocationKind): string => `revocations/${kind}`;
+
+/** Call it after the commit. The revocation is in force by then, so a write error is only logged. */
+export async function recordRevocation(
+  { media, log }: Resources,
+  kind: RevocationKind,
+  id: string,
+): Promise<void> {
+  try {
+    await media.receive([], (keepAs) => keepAs(`${getDirectory(kind)}/${id}`));
+  } catch (err) {
+    log.error({ err, kind }, 'Could not record a revocation in MEDIA_DIR');
+  }
+}
+
+export async function listRevokedIds(
+  { media }: Resources,
+  kind: RevocationKind,
+): Promise<string[]> {
+  const fileNames = await media.listFiles(getDirectory(kind));
+  // rsync, NFS and file managers leave dotfiles of their own.
+  return fileNames.filter((fileName) => !fileName.startsWith('.'));
+}

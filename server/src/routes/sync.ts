@@ -12,11 +12,11 @@ export const syncRoutes: Routes = async (api, { resources }) => {
   await api.register(compress, {
     globalDecompression: false,
     encodings: ['br', 'gzip'],
-    // Much quicker than the usual levels, for about 1% more bytes.
+    // Compression is most of a full pull's CPU time, and higher levels save few bytes.
     zlibOptions: { chunkSize: 64 * 1024, level: 5 },
     brotliOptions: {
       chunkSize: 64 * 1024,
-      params: { [constants.BROTLI_PARAM_QUALITY]: 3, [constants.BROTLI_PARAM_LGWIN]: 17 },
+      params: { [constants.BROTLI_PARAM_QUALITY]: 2, [constants.BROTLI_PARAM_LGWIN]: 16 },
     },
   });
 

@@ -21,8 +21,14 @@ async function realServer(extraSettings) {
     await client.query(script.join(';')).finally(() => client.end());
   }
 
+  async function restart(runWhileStopped) {
+    await api.stop();
+    await runWhileStopped?.();
+    api = await startApi(settings);
+  }
+
   return {
-    url: api.url,
+    restart,
     backend: createHttpBackend(axios.create({ baseURL: api.url, proxy: false })),
     codeFor: stack.inbox.latestCodeFor,
     async backUp() {
@@ -30,16 +36,14 @@ async function realServer(extraSettings) {
         'drop schema if exists backup cascade; create schema backup',
         ...tables.map((table) => `create table backup.${table} as table ${table}`),
       ]);
-      return async () => {
-        await api.stop();
-        await withTables((tables) => [
+      const loadBackup = () =>
+        withTables((tables) => [
           `truncate ${tables.join(', ')}`,
           ...tables.map(
             (table) => `insert into ${table} overriding system value table backup.${table}`,
           ),
         ]);
-        api = await startApi(settings);
-      };
+      return () => restart(loadBackup);
     },
     stop: () => api.stop().then(stack.stop),
   };

@@ -5,8 +5,9 @@ import { toInstant } from '@/domain/days';
 import { PERSONAL } from '@/domain/journals';
 import { LIMITS, SIGN_IN_CODE_LENGTH } from '@/domain/sync/protocol';
 import { unreachable } from '@/services/backend/backend';
+import { drawCode } from '../../server/src/lib/secrets';
 import { newJournal } from './memoryJournal';
-import { drawCode, memorySession, refuse } from './memorySession';
+import { memorySession, refuse } from './memorySession';
 
 export function memoryServer({ recordsPerPull = LIMITS.recordsPerPull } = {}) {
   let db = { copy: 0, recordsPerPull, userIds: new Map(), devices: [], journals: [] };

@@ -2,10 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { toInstant } from '@/domain/days';
 import { NO_ENTITLEMENT } from '@/domain/entitlement';
 import { photoIdsOf } from '@/domain/records/record';
-import { mergeChanges, rowsNeededFor } from '@/domain/sync/merge';
+import { getRowKey, mergeChanges, rowsNeededFor } from '@/domain/sync/merge';
 import { asSeenBy } from '@/domain/sync/secrecy';
-
-const keyOf = ({ kind, id }) => `${kind}/${id}`;
 
 // Kept outside the journals, so that restoring a backup gives out no version twice.
 let lastVersion = 0;
@@ -41,8 +39,8 @@ function memberOf(journal, userId) {
 }
 
 function store({ rows }, row) {
-  rows.delete(keyOf(row));
-  rows.set(keyOf(row), row);
+  rows.delete(getRowKey(row));
+  rows.set(getRowKey(row), row);
 }
 
 export function recordPhoto(journal, id) {
@@ -70,11 +68,11 @@ export function takeChanges(journal, device, changes) {
     deviceId: device.id,
     now: Date.now(),
     version: lastVersion,
-    rows: rowsNeededFor(changes).flatMap((ref) => journal.rows.get(keyOf(ref)) ?? []),
+    rows: rowsNeededFor(changes).flatMap((ref) => journal.rows.get(getRowKey(ref)) ?? []),
     changes,
   });
   lastVersion = version;
-  const overwritten = writes.flatMap((row) => journal.rows.get(keyOf(row)) ?? []);
+  const overwritten = writes.flatMap((row) => journal.rows.get(getRowKey(row)) ?? []);
   writes.sort((a, b) => a.version - b.version).forEach((row) => store(journal, row));
   for (const id of overwritten.flatMap(photoIdsOf)) {
     if (!usesPhoto(journal, id) && journal.files.delete(id)) recordPhoto(journal, id);
@@ -84,7 +82,7 @@ export function takeChanges(journal, device, changes) {
 
 export function recordsAfter(journal, userId, version) {
   const member = memberOf(journal, userId);
-  const findAnswer = (id) => journal.rows.get(keyOf({ kind: 'gameAnswer', id }));
+  const findAnswer = (id) => journal.rows.get(getRowKey({ kind: 'gameAnswer', id }));
   return [...journal.rows.values()]
     .filter((row) => row.version > version)
     .map(({ deviceId, earlierChangeIds, ...record }) => asSeenBy(member, record, findAnswer));

@@ -1,4 +1,3 @@
-import { randomInt } from 'node:crypto';
 import { DAY_MS, toInstant } from '@/domain/days';
 import { NO_ENTITLEMENT } from '@/domain/entitlement';
 import { PERSONAL } from '@/domain/journals';
@@ -7,6 +6,7 @@ import { checkChange, refused } from '@/domain/sync/checkChange';
 import { INVITE_ALPHABET, INVITE_CODE_LENGTH, LIMITS } from '@/domain/sync/protocol';
 import { JOURNAL_NOT_HELD } from '@/domain/sync/standing';
 import { apiProblem } from '@/services/backend/backend';
+import { drawCode } from '../../server/src/lib/secrets';
 import {
   asCouple,
   newJournal,
@@ -16,11 +16,16 @@ import {
   usesPhoto,
 } from './memoryJournal';
 
-export const drawCode = (alphabet, length) =>
-  Array.from({ length }, () => alphabet[randomInt(alphabet.length)]).join('');
-
 export function refuse(code) {
   throw apiProblem(code);
+}
+
+function parseCursor(since) {
+  try {
+    return JSON.parse(since ?? '{}');
+  } catch {
+    return refuse('invalid_request');
+  }
 }
 
 /** What one signed-in device may do to the in-memory backend's data. No call here waits. */
@@ -75,7 +80,7 @@ export function memorySession(db, device) {
       return items.map((item) => (item.status ? item : results.get(item.journalId).shift()));
     },
     pull(since) {
-      const from = JSON.parse(since ?? '{}');
+      const from = parseCursor(since);
       const restarted = since !== null && from.copy !== db.copy;
       const at = { ...(!restarted && from.at) };
       const news = held().flatMap((journal) => recordsAfter(journal, userId, at[journal.id] ?? 0));

@@ -2,9 +2,8 @@
 // id in it is unique, and is called a trace here.
 import assert from 'node:assert/strict';
 import { PHOTO_SIZES } from '@/domain/photos';
+import { keyOf } from '@/services/sync/outbox';
 import { fakeJpeg } from '../support/memoryDevice';
-
-const keyOf = ({ journalId, kind, id }) => `${journalId}/${kind}/${id}`;
 
 function tracesIn(data) {
   const content = data?.data ?? data ?? {};

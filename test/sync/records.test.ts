@@ -191,4 +191,17 @@ onEachBackend('syncing records', (server) => {
     await ada.app.account.dismissRefused([ref]);
     expect(ada.status().refused).toEqual([]);
   });
+
+  test('a cursor that the server rejects is replaced by a full pull', async () => {
+    const [ada, ben] = await linkedPhones(server);
+    ada.app.close();
+    const account = { ...JSON.parse(ada.disk.values.get('account')), cursor: 'unreadable' };
+    ada.disk.values.set('account', JSON.stringify(account));
+    await ada.launch();
+    await ada.addMemory({ title: 'Queued' });
+    await ben.addMemory({ title: 'New' });
+    await syncAll(ada, ben);
+    expect(await ada.titles()).toEqual(['New', 'Queued']);
+    expect(await ben.titles()).toEqual(['New', 'Queued']);
+  });
 });

@@ -3,7 +3,7 @@
 import { PERSONAL } from '@/domain/journals';
 import { photoIdsOf } from '@/domain/records/record';
 import { checkChange, refused } from '@/domain/sync/checkChange';
-import { mergeChanges, rowsNeededFor, type JournalRow } from '@/domain/sync/merge';
+import { getRowKey, mergeChanges, rowsNeededFor, type JournalRow } from '@/domain/sync/merge';
 import { LIMITS, type Change, type ChangeResult } from '@/domain/sync/protocol';
 import { JOURNAL_NOT_HELD } from '@/domain/sync/standing';
 import type { Sql } from './database';
@@ -29,7 +29,6 @@ interface Plan {
   freedPhotoIds: string[];
 }
 
-const keyOf = ({ kind, id }: Pick<Change, 'kind' | 'id'>): string => `${kind}/${id}`;
 const isChange = (item: Change | ChangeResult): item is Change => !('status' in item);
 
 /** Puts each result in the place of its change. */
@@ -41,10 +40,10 @@ function fillIn(
 }
 
 function plan({ settings }: Resources, caller: Caller, journal: Excerpt, changes: Change[]): Plan {
-  const stored = new Map(journal.rows.map((row) => [keyOf(row), row]));
+  const stored = new Map(journal.rows.map((row) => [getRowKey(row), row]));
   const limit = settings.TEXT_MB_PER_JOURNAL;
   const admitted = changes.map((change) =>
-    journal.textSize >= limit * MEGABYTE && !stored.has(keyOf(change))
+    journal.textSize >= limit * MEGABYTE && !stored.has(getRowKey(change))
       ? refused(change.changeId, `A journal holds at most ${limit} MB of text.`)
       : change,
   );
@@ -56,7 +55,7 @@ function plan({ settings }: Resources, caller: Caller, journal: Excerpt, changes
     rows: journal.rows.map(parsed),
     changes: admitted.filter(isChange),
   });
-  const overwritten = writes.flatMap((row) => stored.get(keyOf(row)) ?? []);
+  const overwritten = writes.flatMap((row) => stored.get(getRowKey(row)) ?? []);
   const stillUsed = new Set(writes.flatMap(photoIdsOf));
   const usedBefore = overwritten.map(parsed).flatMap(photoIdsOf);
   return {

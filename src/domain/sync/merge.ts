@@ -48,7 +48,8 @@ interface MergeOutcome {
 
 type RowRef = Pick<RecordRef, 'kind' | 'id'>;
 
-const keyOf = ({ kind, id }: RowRef): string => `${kind}/${id}`;
+/** Identifies a row within its journal. */
+export const getRowKey = ({ kind, id }: RowRef): string => `${kind}/${id}`;
 
 export function rowsNeededFor(changes: readonly Change[]): RowRef[] {
   return changes.flatMap(({ kind, id, changeId }) =>
@@ -63,16 +64,16 @@ export function rowsNeededFor(changes: readonly Change[]): RowRef[] {
 
 export function mergeChanges(input: MergeInput): MergeOutcome {
   const { member, deviceId, now } = input;
-  const rows = new Map(Array.from(input.rows, (row) => [keyOf(row), row]));
+  const rows = new Map(Array.from(input.rows, (row) => [getRowKey(row), row]));
   const writes = new Map<string, JournalRow>();
   let { version } = input;
 
-  const findAnswer = (id: string) => rows.get(keyOf({ kind: 'gameAnswer', id }));
+  const findAnswer = (id: string) => rows.get(getRowKey({ kind: 'gameAnswer', id }));
 
   function write(row: Omit<JournalRow, 'version'>): JournalRow {
     const written = { ...row, version: ++version };
-    rows.set(keyOf(row), written);
-    writes.set(keyOf(row), written);
+    rows.set(getRowKey(row), written);
+    writes.set(getRowKey(row), written);
     return written;
   }
 
@@ -120,10 +121,10 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
   function take(change: Change): ChangeResult {
     const { baseVersion, ...revision } = change;
     const { changeId } = change;
-    const current = rows.get(keyOf(change));
+    const current = rows.get(getRowKey(change));
     const earlier = current ? [current.changeId, ...current.earlierChangeIds] : [];
     if (current && earlier.includes(changeId)) return applied(change, current);
-    if (current && rows.has(keyOf({ kind: 'replaced', id: changeId }))) {
+    if (current && rows.has(getRowKey({ kind: 'replaced', id: changeId }))) {
       return { changeId, status: 'superseded', current: shown(current) };
     }
     if (member.linkState === 'unlinked') return refused(changeId, API_ERRORS.journal_closed[1]);

@@ -74,7 +74,7 @@ export const change = z.object({
   data,
 });
 
-export const syncedRecord = z.object({
+const syncedRecord = z.object({
   changeId: z.string(),
   journalId: z.string(),
   kind: z.string(),
@@ -85,7 +85,7 @@ export const syncedRecord = z.object({
   data,
 });
 
-export const changeResult = z.object({
+const changeResult = z.object({
   changeId: z.string(),
   status: z.enum(['applied', 'superseded', 'refused']),
   reason: z.string().optional().describe('Why it was refused, in words for the user.'),

@@ -1,14 +1,30 @@
 // Fetches one page, waiting at the server for news once caught up. The cursor is saved after the
 // records that it covers, so a page that was cut short comes again.
 import { afterPull } from '@/domain/sync/local';
-import { LIMITS } from '@/domain/sync/protocol';
-import { failedWith } from '../backend/backend';
+import { LIMITS, type PullReply } from '@/domain/sync/protocol';
+import { failedWith, type BackendSession } from '../backend/backend';
 import { unlessAbandoned, type Contact } from './contact';
 import type { SyncHost } from './host';
 import type { Next } from './loop';
 import { queueEverything } from './resend';
 
 const SHORTEST_HONEST_WAIT_MS = 1000;
+
+/** A rejected `since` would fail on every retry, so it is handled like a server restore. */
+async function requestPage(
+  session: BackendSession,
+  since: string | null,
+  waitSeconds: number,
+  signal: AbortSignal,
+): Promise<PullReply> {
+  try {
+    return await session.pull(since, waitSeconds, signal);
+  } catch (error) {
+    if (since === null || !failedWith(error, 'invalid_request')) throw error;
+    const firstPage = await session.pull(null, 0, signal);
+    return { ...firstPage, restarted: true };
+  }
+}
 
 async function pullPage(
   host: SyncHost,
@@ -21,7 +37,7 @@ async function pullPage(
   const since = host.cursor();
   const sentAt = system.now();
   const page = await unlessAbandoned(signal, async () =>
-    (await host.session()).pull(since, waitSeconds, signal),
+    requestPage(await host.session(), since, waitSeconds, signal),
   );
   if (!page) return 'again';
   const receivedAt = system.now();

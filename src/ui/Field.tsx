@@ -4,6 +4,7 @@ import { radius, size, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldLabels {
   label: string;
@@ -25,6 +26,7 @@ export function Field({
   children,
 }: FieldLabels & { children: ReactNode }): ReactNode {
   const styles = useFieldStyles();
+  useAnnouncement(error && `${label}: ${error}`);
   return (
     <View style={styles.field}>
       <Text variant="label" style={styles.words}>

@@ -7,6 +7,7 @@ import { Icon, type IconName } from './Icon';
 import { Row } from './layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   message: string;
@@ -19,6 +20,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'sky', icon, action }: NoticeProps): ReactNode {
   const isError = tone === 'danger';
   const usualIcon = isError ? 'alert-circle-outline' : 'information-circle-outline';
+  useAnnouncement(isError ? message : undefined);
   return (
     <Row gap="sm" style={[styles.notice, { backgroundColor: useTheme().tones[tone].fill }]}>
       <Icon name={icon ?? usualIcon} tone={tone} />

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/useTheme';
 import { Field, FieldFace, type FieldProps } from './Field';
 import { Touchable } from './Touchable';
@@ -26,6 +26,9 @@ export function PickerField<Value extends string>({
   const picker = (
     <Picker
       aria-label={labels.label}
+      // The native pickers ignore `aria-label`.
+      accessibilityLabel={labels.label}
+      prompt={labels.label}
       selectedValue={value}
       onValueChange={(picked) => onChange(picked)}
       itemStyle={{ color: theme.text }}
@@ -44,7 +47,10 @@ export function PickerField<Value extends string>({
           <Touchable
             aria-label={`${labels.label}, ${text}`}
             aria-expanded={wheelShown}
-            onPress={() => setWheelShown(!wheelShown)}
+            onPress={() => {
+              Keyboard.dismiss();
+              setWheelShown(!wheelShown);
+            }}
           >
             {face}
           </Touchable>
@@ -61,5 +67,11 @@ export function PickerField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  overFace: { position: 'absolute', width: '100%', height: '100%', opacity: 0 },
+  overFace: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // TalkBack skips a view whose opacity is 0.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
+  },
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from 'expo-router';
 import { createContext, useContext, useState, type ReactNode } from 'react';
 import { View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { Button, IconButton, type Action } from './Button';
 import { Column, Row } from './layout';
 import { goBack } from './navigation';
 import { Text } from './Text';
+import { useHardwareBack } from './useHardwareBack';
 
 /** Set inside the tab navigator. */
 export const TabButtonsContext = createContext<ReactNode>(null);
@@ -14,7 +16,10 @@ export const TabButtonsContext = createContext<ReactNode>(null);
 export interface FrameProps {
   title?: string;
   overline?: string | undefined;
-  /** Every screen outside the tabs has a back button, unless this is false. */
+  /**
+   * Replaces going back, for the header's button and Android's. Every screen outside the tabs has
+   * the header button, unless this is false.
+   */
   onBack?: (() => unknown) | false;
   /** Round buttons at the end of the header. */
   buttons?: ReactNode;
@@ -26,7 +31,7 @@ export interface FrameProps {
   footer?: ReactNode;
 }
 
-type ScrollProps = Required<
+export type ScrollProps = Required<
   Pick<ScrollViewProps, 'onScroll' | 'contentContainerStyle' | 'keyboardShouldPersistTaps'>
 >;
 
@@ -54,6 +59,13 @@ export function ScreenFrame(
   const bottom = useBottomEdge() + (tabButtons ? size.tabBar + space.md : space.xs);
   const [scrolled, setScrolled] = useState(false);
   const clearance = (footer ? 0 : bottom) + (action ? size.control : 0) + space.xl;
+
+  const navigation = useNavigation();
+  useHardwareBack(() => {
+    if (!props.onBack || !navigation.isFocused()) return false;
+    props.onBack();
+    return true;
+  });
 
   return (
     <View role="main" style={styles.screen}>

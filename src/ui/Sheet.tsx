@@ -1,13 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import {
-  BackHandler,
-  Keyboard,
-  Platform,
-  Pressable,
-  ScrollView,
-  StyleSheet,
-  View,
-} from 'react-native';
+import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { radius, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 import { Button, type ButtonVariant } from './Button';
@@ -16,6 +8,8 @@ import { Column } from './layout';
 import { Appear } from './motion';
 import { useBottomEdge } from './ScreenFrame';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
+import { useHardwareBack } from './useHardwareBack';
 
 export interface Question<Answer> {
   title: string;
@@ -39,15 +33,12 @@ export function Sheet<Answer>({
   const marginBottom = useBottomEdge();
   const dismiss = () => onClose(undefined);
 
-  useEffect(() => {
-    Keyboard.dismiss();
-    if (Platform.OS !== 'android') return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose(undefined);
-      return true;
-    });
-    return () => back.remove();
-  }, [onClose]);
+  useEffect(() => Keyboard.dismiss(), []);
+  useAnnouncement(title);
+  useHardwareBack(() => {
+    dismiss();
+    return true;
+  });
 
   return (
     <View
@@ -61,7 +52,11 @@ export function Sheet<Answer>({
         <Pressable aria-hidden tabIndex={-1} onPress={dismiss} style={styles.veil} />
       </Appear>
       <Appear rise={40} style={[styles.sheet, { marginBottom }]}>
-        <ScrollView bounces={false} contentContainerStyle={styles.content}>
+        <ScrollView
+          bounces={false}
+          style={styles.scrollView}
+          contentContainerStyle={styles.content}
+        >
           <Column gap="sm" padding="xs">
             <Text role="heading" aria-level={2} variant="figure">
               {title}
@@ -97,5 +92,7 @@ const useStyles = themedStyles((theme) => ({
     backgroundColor: theme.scheme === 'dark' ? theme.floating : theme.backdrop,
     boxShadow: theme.shadow.floating,
   },
+  // A ScrollView grows by default, which can stretch the sheet to its maxHeight.
+  scrollView: { flexGrow: 0 },
   content: { padding: space.xl, paddingBottom: space.md, gap: space.lg },
 }));

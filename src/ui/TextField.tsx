@@ -34,6 +34,8 @@ export function TextBox({
     <TextInput
       aria-label={label}
       placeholderTextColor={theme.softText}
+      // Matches the limits that `Text` sets for the same type sizes.
+      maxFontSizeMultiplier={code ? 1.5 : 2}
       {...input}
       onChangeText={onChange}
       onFocus={() => setFocused(true)}
@@ -56,7 +58,8 @@ const { lineHeight, ...body } = typeScale.body;
 
 const styles = StyleSheet.create({
   text: body,
-  multiline: { lineHeight, minHeight: 116, textAlignVertical: 'top' },
+  // Beyond maxHeight the text scrolls, so the caret stays above the keyboard on a small phone.
+  multiline: { lineHeight, minHeight: 116, maxHeight: 188, textAlignVertical: 'top' },
   code: {
     fontFamily: typeScale.figure.fontFamily,
     fontSize: typeScale.figure.fontSize,

@@ -1,11 +1,11 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { radius, size, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 import { Button, type Action } from './Button';
 import { Appear } from './motion';
 import { useBottomEdge } from './ScreenFrame';
 import { Text } from './Text';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface ToastProps {
   message: string;
@@ -20,8 +20,8 @@ export function Toast({ message, action, onClose }: ToastProps): ReactNode {
   const styles = useStyles();
   const bottom = useBottomEdge() + size.tabBar + size.control + 2 * space.md;
 
+  useAnnouncement(message);
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
     const timer = setTimeout(onClose, action ? SHOWN_MS.withAction : SHOWN_MS.plain);
     return () => clearTimeout(timer);
   }, [message, action, onClose]);

@@ -6,6 +6,8 @@ export const STACK_OPTIONS = {
   headerShown: false,
   animation: 'fade',
   animationDuration: 160,
+  // Without this, iOS's swipe-back gesture slides regardless of `animation`.
+  animationMatchesGesture: true,
 } as const;
 
 export function PlainStack(): ReactNode {

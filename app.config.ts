@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { UNUSED_PERMISSIONS, withStorageOnOldPhonesOnly } from './plugins/androidPermissions';
+import { withAndroidAccentColor } from './plugins/withAndroidAccentColor';
 import { withDeviceTransfer, withRoomForRecords } from './plugins/withAndroidStorage';
 import { withoutPush } from './plugins/withoutPush';
 import { WIDGET_NAMES, WIDGETS } from './src/domain/glance/catalogue';
@@ -118,5 +119,11 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       ],
     ],
   };
-  return withoutPush(withStorageOnOldPhonesOnly(withDeviceTransfer(withRoomForRecords(config))));
+  const themedConfig = withAndroidAccentColor(config, {
+    light: lightTheme.tones.lilac.text,
+    dark: darkTheme.tones.lilac.text,
+  });
+  return withoutPush(
+    withStorageOnOldPhonesOnly(withDeviceTransfer(withRoomForRecords(themedConfig))),
+  );
 }

@@ -3,7 +3,7 @@
 import * as ExpoCalendar from 'expo-calendar/legacy';
 import { Platform } from 'react-native';
 import { Problem } from '@/domain/problem';
-import type { Calendar } from '@/services/device/calendar';
+import type { Calendar, CalendarEvent } from '@/services/device/calendar';
 import { PermissionDenied } from '@/services/device/permissions';
 
 async function getDefaultCalendarId(): Promise<string> {
@@ -28,11 +28,29 @@ function findEvent(eventId: string): Promise<ExpoCalendar.Event | null> {
   return ExpoCalendar.getEventAsync(eventId).catch(() => null);
 }
 
+/** Finds the event that a previous install, or another device on this calendar, created. */
+async function findMatchingEvent({
+  title,
+  start,
+  end,
+  place,
+}: CalendarEvent): Promise<ExpoCalendar.Event | undefined> {
+  const events = await ExpoCalendar.getEventsAsync([await getDefaultCalendarId()], start, end);
+  return events.find(
+    (event) =>
+      event.title === title &&
+      (event.location ?? '') === place &&
+      new Date(event.startDate).getTime() === start.getTime(),
+  );
+}
+
 export const calendar: Calendar = {
-  async save({ title, start, end, place, note }, eventId) {
+  async save(event, eventId) {
     await requirePermission();
+    const { title, start, end, place, note } = event;
     const details = { title, startDate: start, endDate: end, location: place, notes: note };
-    const existing = eventId && (await findEvent(eventId));
+    const savedEvent = eventId ? await findEvent(eventId) : null;
+    const existing = savedEvent ?? (await findMatchingEvent(event));
     if (!existing) return ExpoCalendar.createEventAsync(await getDefaultCalendarId(), details);
     // An update removes every alarm that it doesn't list.
     const { id, alarms = [] } = existing;

@@ -43,6 +43,20 @@ test('save() updates an existing event without duplicating it', async () => {
   expect(ExpoCalendar.createEventAsync).not.toHaveBeenCalled();
 });
 
+test('save() reuses the matching event that another device created', async () => {
+  ExpoCalendar.getEventsAsync.mockResolvedValueOnce([{ ...EXPECTED_DETAILS, id: 'matching' }]);
+  expect(await calendar.save(EVENT, null)).toBe('matching');
+});
+
+test.each([{ title: 'Dentist' }, { location: null }, { startDate: '2027-03-01T20:00:00.000Z' }])(
+  "save() doesn't reuse an event that differs in %j",
+  async (difference) => {
+    const otherEvent = { ...EXPECTED_DETAILS, ...difference, id: 'other' };
+    ExpoCalendar.getEventsAsync.mockResolvedValueOnce([otherEvent]);
+    expect(await calendar.save(EVENT, null)).toBe('created');
+  },
+);
+
 test('save() keeps the alarms that the user added in the calendar app', async () => {
   await calendar.save(EVENT, 'existing');
   expect(ExpoCalendar.updateEventAsync.mock.lastCall[1].alarms).toEqual(ALARMS);

@@ -1,8 +1,9 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
+import { Linking } from 'react-native';
 import { useApp } from '@/state/hooks';
 
-/** Opens the screen of a tapped reminder. */
+/** Opens a tapped reminder's screen. Reminders and widgets both target the current journal. */
 export function GlanceLinks(): ReactNode {
   const { services, visiting } = useApp();
   // A launch redirects to its first screen, which would replace one that was opened sooner.
@@ -16,5 +17,12 @@ export function GlanceLinks(): ReactNode {
     }, listening.signal);
     return () => listening.abort();
   }, [services, visiting, hasLanded]);
+  useEffect(() => {
+    // expo-router navigates to a widget's URL by itself.
+    const subscription = Linking.addEventListener('url', () =>
+      visiting.setState({ journalId: null }),
+    );
+    return () => subscription.remove();
+  }, [visiting]);
   return null;
 }

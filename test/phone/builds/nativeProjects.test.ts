@@ -148,6 +148,12 @@ describe('the Android project', () => {
     expect(strings).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
   });
 
+  test('sets the accent colour of system dialogs', () => {
+    expect(readText(`${ANDROID_RESOURCES}/values/styles.xml`)).toContain('@color/colorAccent');
+    expect(readText(`${ANDROID_RESOURCES}/values/colors.xml`)).toContain('"colorAccent"');
+    expect(readText(`${ANDROID_RESOURCES}/values-night/colors.xml`)).toContain('"colorAccent"');
+  });
+
   test("raises AsyncStorage's size limit", () => {
     expect(readText('android/gradle.properties')).toContain('AsyncStorage_db_size_in_MB=1024');
   });

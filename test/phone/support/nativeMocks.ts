@@ -50,6 +50,7 @@ jest.mock('expo-calendar/legacy', () => ({
   getDefaultCalendarAsync: jest.fn(),
   getCalendarsAsync: jest.fn(),
   getEventAsync: jest.fn(),
+  getEventsAsync: jest.fn(async () => []),
   createEventAsync: jest.fn(),
   updateEventAsync: jest.fn(),
   deleteEventAsync: jest.fn(),

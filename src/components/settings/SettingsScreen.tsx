@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useApp, useSetting } from '@/state/hooks';
-import { Column } from '@/ui/layout';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
@@ -10,9 +9,9 @@ import { Text } from '@/ui/Text';
 import { PartnerRow, SyncRow } from '../account/summaryRows';
 import { LockRow } from '../lock/LockRow';
 import { MODE_LOOKS, useEnterMode } from '../onboarding/modes';
-import { CoupleRow, ProfileRow, SubscriptionRow } from './summaryRows';
+import { CoupleRow, PastJournalsRow, ProfileRow, SubscriptionRow } from './summaryRows';
 
-const open = (page: string) => () => router.navigate(`/settings/${page}`);
+const openPage = (page: string) => router.navigate(`/settings/${page}`);
 const MODES = MODE_LOOKS.map(({ mode, title }) => ({ value: mode, label: title }));
 
 export function SettingsScreen(): ReactNode {
@@ -22,17 +21,13 @@ export function SettingsScreen(): ReactNode {
     <Screen title="Settings" gap="sm">
       <Section title="Mode">
         <Segmented label="Mode" options={MODES} value={mode} onChange={useEnterMode()} />
+        <Text variant="caption" soft centered>
+          Switching keeps everything in both modes.
+        </Text>
         <ListGroup>
           {mode === 'couple' ? <CoupleRow /> : <ProfileRow />}
           {mode === 'couple' && <PartnerRow />}
-          {mode === 'couple' && (
-            <ListRow
-              title="Past journals"
-              icon="albums-outline"
-              tone="cream"
-              onPress={open('past-journals')}
-            />
-          )}
+          {mode === 'couple' && <PastJournalsRow />}
         </ListGroup>
       </Section>
       <Section title="Account">
@@ -41,11 +36,12 @@ export function SettingsScreen(): ReactNode {
           <SyncRow />
         </ListGroup>
       </Section>
-      <Section title="Private">
+      <Section title="On this phone">
         <ListGroup>
           <LockRow />
           <ListRow
             title="Vault"
+            detail="Photos only you can open"
             icon="key-outline"
             tone="lilac"
             onPress={() => router.navigate('/vault')}
@@ -54,33 +50,46 @@ export function SettingsScreen(): ReactNode {
             title="Reminders and widgets"
             icon="notifications-outline"
             tone="cream"
-            onPress={open('reminders')}
+            onPress={() => openPage('reminders')}
           />
         </ListGroup>
       </Section>
       <Section title="Your data">
         <ListGroup>
-          <ListRow title="Export and restore" icon="download-outline" onPress={open('backup')} />
+          <ListRow
+            title="Export and restore"
+            icon="download-outline"
+            onPress={() => openPage('backup')}
+          />
           <ListRow
             title="Recently deleted"
             icon="arrow-undo-outline"
-            onPress={open('recently-deleted')}
+            onPress={() => openPage('recently-deleted')}
           />
-          <ListRow title="Privacy" icon="shield-checkmark-outline" onPress={open('privacy')} />
-          <ListRow title="About" icon="information-circle-outline" onPress={open('about')} />
           <ListRow
             title="Delete all data"
             icon="trash-outline"
             tone="danger"
-            onPress={open('delete')}
+            onPress={() => openPage('delete')}
           />
         </ListGroup>
       </Section>
-      <Column padding="md">
-        <Text variant="caption" soft centered>
-          Fondays {build.version}
-        </Text>
-      </Column>
+      <Section title="Fondays">
+        <ListGroup>
+          <ListRow
+            title="Privacy"
+            detail="What is kept where"
+            icon="shield-checkmark-outline"
+            onPress={() => openPage('privacy')}
+          />
+          <ListRow
+            title="About"
+            detail={`Version ${build.version}, terms and licences`}
+            icon="information-circle-outline"
+            onPress={() => openPage('about')}
+          />
+        </ListGroup>
+      </Section>
     </Screen>
   );
 }

@@ -7,6 +7,7 @@ import { Screen } from '@/ui/Screen';
 import { useAttempt } from '@/ui/useAttempt';
 import { Paywall } from '../paywall/Paywall';
 import { planName } from '../paywall/products';
+import { LegalLinks } from './LegalLinks';
 
 export function Subscription(): ReactNode {
   const { services, formats } = useApp();
@@ -35,6 +36,7 @@ export function Subscription(): ReactNode {
   return (
     <Screen title="Subscription" centered>
       <EmptyState icon="sparkles-outline" tone="cream" title={planName(entitlement)} {...terms} />
+      <LegalLinks />
     </Screen>
   );
 }

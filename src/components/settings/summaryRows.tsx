@@ -4,7 +4,8 @@ import type { ReactNode } from 'react';
 import type { Area } from '@/domain/entitlement';
 import { PERSONAL } from '@/domain/journals';
 import { PROFILE_ID } from '@/domain/records/kinds';
-import { useApp, useEntitlement } from '@/state/hooks';
+import { counted } from '@/domain/text';
+import { useApp, useEntitlement, useSetting } from '@/state/hooks';
 import { useShownJournal } from '@/state/journalHooks';
 import { useEntry } from '@/state/recordHooks';
 import { ListRow } from '@/ui/ListRow';
@@ -23,6 +24,19 @@ export function CoupleRow(): ReactNode {
       icon="heart-outline"
       tone="blush"
       onPress={journal.readOnly ? undefined : () => router.navigate('/two-of-you')}
+    />
+  );
+}
+
+export function PastJournalsRow(): ReactNode {
+  const count = useSetting('journals').filter(({ closedAt }) => closedAt !== null).length;
+  return (
+    <ListRow
+      title="Past journals"
+      detail={count > 0 ? counted(count, 'journal') : 'None'}
+      icon="albums-outline"
+      tone="cream"
+      onPress={() => router.navigate('/settings/past-journals')}
     />
   );
 }

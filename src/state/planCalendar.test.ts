@@ -24,6 +24,7 @@ async function phoneWithPlan() {
   return {
     device,
     access,
+    events,
     plan,
     add: async () => device.app.planCalendar.write(await plan()),
     standing: async () => device.app.planCalendar.standingOf(await plan()),
@@ -69,6 +70,15 @@ test('an edit made while access is off is saved, and the calendar can catch up',
   await add();
   await shows('Supper');
   expect(await standing()).toBe('current');
+});
+
+test('marking a plan as done does not recreate an event that the user deleted', async () => {
+  const { device, events, add, standing } = await phoneWithPlan();
+  await add();
+  events.clear();
+  await device.app.edits.save(REF, { status: 'done' });
+  await expect.poll(standing).toBe('current');
+  expect(events.size).toBe(0);
 });
 
 test("an event whose id can't be stored is taken out again", async () => {

@@ -31,6 +31,11 @@ function linkKey({ id, data }: Revision): string {
   return (data as { originId?: string } | null)?.originId ?? id;
 }
 
+/** A done plan's event is not rewritten, which would recreate one that the user has deleted. */
+function isDone({ data, deletedAt }: Revision): boolean {
+  return !deletedAt && (data as DataOf<'plan'>).status === 'done';
+}
+
 function eventFor({ data, deletedAt }: Revision): CalendarEvent | undefined {
   if (deletedAt) return undefined;
   const { title, startsAt, place, note, status } = data as DataOf<'plan'>;
@@ -62,7 +67,7 @@ export async function openPlanCalendar(core: Core): Promise<PlanCalendar> {
 
   function standingOf(plan: Revision): CalendarStanding {
     const link = linkOf(plan);
-    if (link && link.changeId !== plan.changeId) return 'behind';
+    if (link && link.changeId !== plan.changeId && !isDone(plan)) return 'behind';
     return link?.eventId ? 'current' : 'absent';
   }
 

@@ -15,8 +15,9 @@ export function readCoordinate(typed: string, axis: Axis): number | null {
   const direction = sign ?? compass ?? '+';
   const isKnown = (axis === 'lat' ? '+-NS' : '+-EW').includes(direction);
   if (!degrees || !isKnown || (sign && compass)) return NaN;
+  if (parseInt(minutes, 10) > 60 || parseInt(seconds, 10) > 60) return NaN;
   const value = [degrees, minutes, seconds].reduce(
-    (sum, part, place) => sum + Number(part.replace(',', '.')) / 60 ** place,
+    (sum, part, index) => sum + Number(part.replace(',', '.')) / 60 ** index,
     0,
   );
   return Number(value.toFixed(6)) * ('-SW'.includes(direction) ? -1 : 1) || 0;

@@ -1,24 +1,55 @@
-import { localDay, type Day } from './days';
+import type { Day } from './days';
 import type { Entry } from './records/record';
-import { compareText } from './text';
+import { compareText, fold } from './text';
 
-export interface Acquaintance {
-  id: string;
-  person: Entry<'person'>;
-  lastDate: Day | undefined;
-}
+type Person = Entry<'person'>;
 
-/** People by their last date, the latest first. One with no date counts from their last edit. */
-export function acquaintances(
-  people: readonly Entry<'person'>[],
-  latestDatesFirst: readonly Entry<'dateLog'>[],
-): Acquaintance[] {
+const STATUS_ORDER = ['seeing', 'paused', 'ended'] as const;
+
+/** The day of each person's latest date, by person id. */
+export function getLastDates(latestFirst: readonly Entry<'dateLog'>[]): Map<string, Day> {
   const lastDates = new Map<string, Day>();
-  for (const { data } of latestDatesFirst) {
+  for (const { data } of latestFirst) {
     if (!lastDates.has(data.personId)) lastDates.set(data.personId, data.date);
   }
-  return people
-    .map((person) => ({ person, day: lastDates.get(person.id) ?? localDay(person.updatedAt) }))
-    .sort((a, b) => compareText(b.day, a.day))
-    .map(({ person }) => ({ id: person.id, person, lastDate: lastDates.get(person.id) }));
+  return lastDates;
+}
+
+/** Stable: people of one status keep their order. */
+export function sortByStatus(people: readonly Person[]): Person[] {
+  return STATUS_ORDER.flatMap((status) => people.filter(({ data }) => data.status === status));
+}
+
+/** Sorts by status, then by latest date. A person without dates is ranked by `updatedAt`. */
+export function rankPeople(
+  people: readonly Person[],
+  lastDates: ReadonlyMap<string, Day>,
+): Person[] {
+  const getLastActivity = ({ id, updatedAt }: Person) => lastDates.get(id) ?? updatedAt;
+  return sortByStatus(
+    [...people].sort((a, b) => compareText(getLastActivity(b), getLastActivity(a))),
+  );
+}
+
+/** The people whose name equals `query`, and those whose name contains it, ignoring case and accents. */
+export function matchPeople(
+  people: readonly Person[],
+  query: string,
+): { exact: Person[]; partial: readonly Person[] } {
+  const foldedQuery = fold(query);
+  if (!foldedQuery) return { exact: [], partial: people };
+  const exact: Person[] = [];
+  const partial: Person[] = [];
+  for (const person of people) {
+    const foldedName = fold(person.data.name);
+    if (foldedName === foldedQuery) exact.push(person);
+    else if (foldedName.includes(foldedQuery)) partial.push(person);
+  }
+  return { exact, partial };
+}
+
+/** The person's name, followed by `metVia` if another of `people` has the same name. */
+export function getDistinctName({ id, data }: Person, people: readonly Person[]): string {
+  const isDuplicate = people.some((other) => other.id !== id && other.data.name === data.name);
+  return isDuplicate && data.metVia ? `${data.name} · ${data.metVia}` : data.name;
 }

@@ -21,7 +21,7 @@ test('a decimal comma is not a pair', () => {
   expect(readCoordinate(' 48,8584 ', 'lat')).toBe(48.8584);
 });
 
-test.each(['north', '4e1', '48.8 E', '-48 S', '1.2.3'])('%s is no latitude', (typed) => {
+test.each(['north', '4e1', '48.8 E', '-48 S', '1.2.3', `48°75'N`])('%s is no latitude', (typed) => {
   expect(readCoordinate(typed, 'lat')).toBeNaN();
 });
 

@@ -144,3 +144,11 @@ test('a Single mode plan that has passed becomes a date log, apart from couple p
   await phone.tap('Back', 'Dates');
   await phone.sees('The Lanes');
 });
+
+test('saving a Single mode plan creates the person whose name was typed', async ({ openPhone }) => {
+  const phone = await openPhone({ seed: { profile: PROFILE }, now, path: '/my-plans' });
+  await phone.tap('Add plan');
+  await phone.fill({ 'Find or add a person': 'Robin' });
+  await phone.tap('Save');
+  await phone.sees('A date with Robin');
+});

@@ -50,3 +50,10 @@ test('a recap is a 1080×1350 PNG that shows no name, photo or hidden amount', a
   expect(await looksAlike(PLACE_NAME, tokyo, await shared(phone))).toBe(false);
   await expect(phone.control('Previous month')).toBeDisabled();
 });
+
+test("a deleted person's name stays off the recap", async ({ openPhone }) => {
+  const seed = singleWith(person('Noor'), dateWith('Noor', { place: "Noor's flat" }));
+  const phone = await openPhone({ seed });
+  await phone.tap('Noor', 'Delete', 'Keep the dates', 'Stats', 'Recap');
+  await drawn(phone, /^My story.*•••'s flat$/);
+});

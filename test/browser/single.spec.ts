@@ -121,3 +121,20 @@ test('a passed plan becomes a date, and each mode keeps its own records', async 
   await phone.sees('Noor', 'Menya');
   await phone.seesNo('First snow');
 });
+
+test('typing a new name enables Save again after it asked for a person', async ({ openPhone }) => {
+  const phone = await openPhone({ seed: singleWith(), path: '/dates' });
+  await phone.tap('Add date', 'Great', 'Save');
+  await phone.sees('Choose who it was with');
+  await phone.fill({ 'Find or add a person': 'Noor' });
+  await phone.tap('Save');
+  await phone.sees('1 so far', 'Noor');
+});
+
+test('a typed name is part of the draft', async ({ openPhone }) => {
+  const phone = await openPhone({ seed: singleWith(), path: '/date/edit' });
+  await phone.fill({ 'Find or add a person': 'Noor' });
+  await expect.poll(() => phone.stored('drafts')).toContain('Noor');
+  await phone.launch('/date/edit');
+  await expect(phone.field('Find or add a person')).toHaveValue('Noor');
+});

@@ -51,3 +51,11 @@ test('a trip keeps its places in the chosen order, with coordinates and photos',
   ]);
   await expect.poll(() => phone.photosShown()).toHaveLength(2);
 });
+
+test('moving the start of a saved one-day trip keeps its end', async ({ openPhone }) => {
+  const data = { title: 'Paris', startDate: '2026-05-10', endDate: '2026-05-10' };
+  const seed = { couple: COUPLE, records: [{ kind: 'trip', id: 'paris', data }] };
+  const phone = await openPhone({ seed, path: '/trip/edit?id=paris' });
+  await phone.fill({ 'Start date': '2026-05-08' });
+  await phone.sees('3 days');
+});

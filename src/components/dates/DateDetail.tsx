@@ -1,20 +1,14 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { PERSONAL } from '@/domain/journals';
 import { formatSpent } from '@/domain/money/writing';
 import { kinds, type DataOf } from '@/domain/records/kinds';
 import { useApp } from '@/state/hooks';
-import { useEntry } from '@/state/recordHooks';
-import { pastelFor } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/layout';
-import { ListGroup, ListRow } from '@/ui/ListRow';
 import { Text } from '@/ui/Text';
-import { Avatar } from '@/ui/tiles';
-import { usePersonName } from '../people/usePersonName';
+import { PersonLink } from '../people/PersonLink';
 import { Gallery } from '../photos/Gallery';
-import { recordRoute } from '../records/kindLooks';
 import { RecordDetail } from '../records/RecordDetail';
 import { FeelingFace, feelingInWords } from './FeelingFace';
 import { FEELING_LOOKS } from './feelingLooks';
@@ -26,7 +20,7 @@ export function DateDetail({ id }: { id: string }): ReactNode {
         <>
           <Gallery record={date} part="cover" />
           <HowItWent data={date.data} />
-          <Company personId={date.data.personId} />
+          <PersonLink personId={date.data.personId} />
           <Gallery record={date} part="others" />
         </>
       )}
@@ -59,23 +53,5 @@ function HowItWent({ data }: { data: DataOf<'dateLog'> }): ReactNode {
         <Chip icon="wallet-outline" label={spent ?? 'Nothing spent'} />
       </Row>
     </Card>
-  );
-}
-
-function Company({ personId }: { personId: string }): ReactNode {
-  const { entry: person } = useEntry(PERSONAL, 'person', personId);
-  const name = usePersonName(personId);
-  const photoId = person?.data.photoIds[0];
-  return (
-    <ListGroup>
-      <ListRow
-        title={name}
-        detail={person && 'See all your dates'}
-        lines={2}
-        icon="person-outline"
-        leading={person && <Avatar name={name} tone={pastelFor(personId)} photoId={photoId} />}
-        onPress={person && (() => router.navigate(recordRoute(person)))}
-      />
-    </ListGroup>
   );
 }

@@ -7,7 +7,9 @@ import { PROFILE_ID } from '@/domain/records/kinds';
 import { useApp, useToday } from '@/state/hooks';
 import { useEntry } from '@/state/recordHooks';
 import { goBack } from '@/ui/navigation';
+import { useOverlays } from '@/ui/Overlays';
 import { RecordEditor } from '../editor/RecordEditor';
+import { omitPersonName } from '../people/personValues';
 import { MissingRecord } from '../records/MissingRecord';
 import { DateFields, type DateValues } from './DateFields';
 
@@ -17,12 +19,14 @@ type DateParams = { id?: string; personId?: string; from?: string; date?: string
 export function DateEditor({ id, personId, from, date, place = '' }: DateParams): ReactNode {
   const { edits, services } = useApp();
   const { region } = services.system;
+  const { toast } = useOverlays();
   const today = useToday();
   const { entry: profile, ...loading } = useEntry(PERSONAL, 'profile', PROFILE_ID);
   if (loading.status === 'loading') return <MissingRecord kind="dateLog" loading={loading} />;
 
   const blank: DateValues = {
     personId: personId ?? '',
+    personName: '',
     date: field.day.safeParse(date).data ?? today,
     place,
     feeling: null,
@@ -39,6 +43,7 @@ export function DateEditor({ id, personId, from, date, place = '' }: DateParams)
         ? { data: { ...plan.data, status: 'done' }, deletedAt: null }
         : undefined,
     );
+    toast('Added to your dates');
     goBack();
   }
 
@@ -50,13 +55,22 @@ export function DateEditor({ id, personId, from, date, place = '' }: DateParams)
       draftName={from ?? personId}
       toValues={(data): DateValues =>
         data
-          ? { ...data, feelingTag: data.feelingTag ?? '', spent: amountAsTyped(data.spent, region) }
+          ? {
+              ...data,
+              personName: '',
+              feelingTag: data.feelingTag ?? '',
+              spent: amountAsTyped(data.spent, region),
+            }
           : blank
       }
       toInput={(values, reject) => {
         const { amount, problem } = readAmount(values.spent, values.currency, region);
         if (problem) reject('spent', problem);
-        return { ...values, feelingTag: values.feelingTag.trim() || null, spent: amount };
+        return {
+          ...omitPersonName(values, reject),
+          feelingTag: values.feelingTag.trim() || null,
+          spent: amount,
+        };
       }}
       onSaved={from ? () => finishPlan(from) : undefined}
     >

@@ -8,7 +8,7 @@ import { addAction, KIND_LOOKS } from '../records/kindLooks';
 import { withMonths } from '../records/withMonths';
 import { DateRow } from './DateRow';
 
-export const NO_DATES: EmptyStateProps = {
+const NO_DATES: EmptyStateProps = {
   ...KIND_LOOKS.dateLog,
   title: 'Log your first date',
   message: 'Who it was with, where you went and how it felt, in a few taps.',

@@ -4,7 +4,9 @@ import { formatSpent } from '@/domain/money/writing';
 import { kinds } from '@/domain/records/kinds';
 import type { Entry } from '@/domain/records/record';
 import { useApp } from '@/state/hooks';
-import { ListGroup, ListRow } from '@/ui/ListRow';
+import { Card } from '@/ui/Card';
+import { ListRow } from '@/ui/ListRow';
+import { Photo } from '@/ui/Photo';
 import { DayTile } from '@/ui/tiles';
 import { usePersonName } from '../people/usePersonName';
 import { recordRoute } from '../records/kindLooks';
@@ -12,25 +14,28 @@ import { FeelingFace } from './FeelingFace';
 
 interface DateRowProps {
   date: Entry<'dateLog'>;
-  /** On a person's screen, which shows the name already and has no month titles. */
-  ofOnePerson?: boolean;
+  /** For a screen that is already about the person. */
+  withoutPerson?: boolean;
 }
 
-export const DateRow = memo(function DateRow({ date, ofOnePerson }: DateRowProps): ReactNode {
+const COVER_RATIO = 2.6;
+
+export const DateRow = memo(function DateRow({ date, withoutPerson }: DateRowProps): ReactNode {
   const { locale } = useApp().services.system.region;
   const { data } = date;
+  const [coverId] = data.photoIds;
   const name = usePersonName(data.personId);
-  const details = [ofOnePerson ? data.date.slice(0, 4) : data.place, formatSpent(data, locale)];
+  const details = [withoutPerson ? data.feelingTag : data.place, formatSpent(data, locale)];
   return (
-    <ListGroup>
+    <Card padding="xs" gap="none" onPress={() => router.navigate(recordRoute(date))}>
+      {coverId ? <Photo id={coverId} ratio={COVER_RATIO} /> : null}
       <ListRow
-        title={(ofOnePerson && kinds.dateLog.headline?.(data)) || name}
+        title={(withoutPerson && kinds.dateLog.headline?.(data)) || name}
         detail={details.filter(Boolean).join(' · ')}
         lines={2}
         leading={<DayTile day={data.date} />}
         trailing={<FeelingFace feeling={data.feeling} size="small" />}
-        onPress={() => router.navigate(recordRoute(date))}
       />
-    </ListGroup>
+    </Card>
   );
 });

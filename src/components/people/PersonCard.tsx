@@ -1,15 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import type { Entry } from '@/domain/records/record';
 import { ALL_TIME } from '@/domain/stats/range';
-import { figureOf } from '@/domain/stats/recap';
+import { createCountFigure, createFeelingFigure } from '@/domain/stats/figures';
 import { summarise } from '@/domain/stats/summary';
-import { pastelFor } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { Figures } from '@/ui/Figures';
 import { Column, Divider, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
-import { Avatar } from '@/ui/tiles';
+import { PersonAvatar } from './PersonAvatar';
 import { STATUS_LOOKS } from './statuses';
 
 interface PersonCardProps {
@@ -23,7 +22,7 @@ export function PersonCard({ person, dates }: PersonCardProps): ReactNode {
   return (
     <Card gap="lg">
       <Row align="flex-start">
-        {photoIds.length === 0 && <Avatar name={name} tone={pastelFor(person.id)} />}
+        {photoIds.length === 0 && <PersonAvatar person={person} />}
         <Column fill gap="xs">
           <Text role="heading" aria-level={2} variant="figure" selectable>
             {name}
@@ -44,9 +43,9 @@ export function PersonCard({ person, dates }: PersonCardProps): ReactNode {
           <Divider />
           <Figures
             items={[
-              figureOf(dates.length, 'date'),
-              figureOf(places.length, 'place'),
-              { value: averageFeeling.toFixed(1), label: 'feeling' },
+              createCountFigure(dates.length, 'date'),
+              createCountFigure(places.length, 'place'),
+              createFeelingFigure(averageFeeling),
             ]}
           />
         </>

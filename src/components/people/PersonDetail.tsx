@@ -3,50 +3,62 @@ import { useMemo, type ReactNode } from 'react';
 import { PERSONAL } from '@/domain/journals';
 import { plansByStage } from '@/domain/plans';
 import type { Entry } from '@/domain/records/record';
-import { useNow } from '@/state/hooks';
+import { useApp, useNow } from '@/state/hooks';
 import { useEntries, useEntry, type Loading } from '@/state/recordHooks';
 import { Button, IconButton } from '@/ui/Button';
-import { ListGroup } from '@/ui/ListRow';
+import { EmptyState, type EmptyStateProps } from '@/ui/EmptyState';
+import { Column, Row } from '@/ui/layout';
 import { ListScreen, titled } from '@/ui/ListScreen';
+import { LoadState } from '@/ui/LoadState';
 import { Screen } from '@/ui/Screen';
 import { DateRow } from '../dates/DateRow';
-import { NO_DATES } from '../dates/DateList';
 import { Gallery } from '../photos/Gallery';
 import { PlanRow } from '../plans/PlanRow';
-import { addAction, editorRoute } from '../records/kindLooks';
+import { addAction, editorRoute, KIND_LOOKS } from '../records/kindLooks';
 import { MissingRecord } from '../records/MissingRecord';
+import { withMonths } from '../records/withMonths';
 import { DeletePersonButton } from './DeletePersonButton';
 import { PersonCard } from './PersonCard';
 
-function useTheirs<K extends 'dateLog' | 'plan'>(
+const NO_DATES: EmptyStateProps = {
+  ...KIND_LOOKS.dateLog,
+  title: 'No dates yet',
+  message: "Plan one, or log one that you've been on.",
+};
+
+function usePersonEntries<K extends 'dateLog' | 'plan'>(
   kind: K,
   personId: string,
-): Loading & { theirs: Entry<K>[] } {
-  const { entries, ...loading } = useEntries(PERSONAL, kind);
-  const theirs = useMemo(
-    () => entries.filter(({ data }: Entry<'dateLog' | 'plan'>) => data.personId === personId),
-    [entries, personId],
+): Loading & { entries: Entry<K>[] } {
+  const { entries: allEntries, ...loading } = useEntries(PERSONAL, kind);
+  const entries = useMemo(
+    () => allEntries.filter(({ data }: Entry<'dateLog' | 'plan'>) => data.personId === personId),
+    [allEntries, personId],
   );
-  return { ...loading, theirs };
+  return { ...loading, entries };
 }
 
 /** A list, since the dates with one person can run to thousands. */
 export function PersonDetail({ id }: { id: string }): ReactNode {
-  const { entry: person, ...loading } = useEntry(PERSONAL, 'person', id);
-  const { theirs: dates, ...datesLoading } = useTheirs('dateLog', id);
-  const { theirs: plans, ...plansLoading } = useTheirs('plan', id);
+  const { formats } = useApp();
+  const { entry: person, ...personLoading } = useEntry(PERSONAL, 'person', id);
+  const { entries: dates, ...datesLoading } = usePersonEntries('dateLog', id);
+  const { entries: plans, ...plansLoading } = usePersonEntries('plan', id);
   const now = useNow();
   const items = useMemo(() => {
     const { upcoming, passed } = plansByStage(plans, now);
-    return [...titled('Plans', [...upcoming, ...passed]), ...titled('Dates', dates)];
-  }, [plans, dates, now]);
+    return [
+      ...titled('Plans', [...upcoming, ...passed]),
+      ...withMonths(dates, ({ data }) => data.date, formats),
+    ];
+  }, [plans, dates, now, formats]);
 
-  const awaited = [datesLoading, plansLoading].find(({ status }) => status === 'loading');
-  if (!person || awaited) return <MissingRecord kind="person" loading={awaited ?? loading} />;
+  const pending = [datesLoading, plansLoading].find(({ status }) => status === 'loading');
+  if (!person || pending) return <MissingRecord kind="person" loading={pending ?? personLoading} />;
 
   const frame = {
     title: 'Person',
-    action: addAction('dateLog', { personId: id }),
+    footer: <PersonActions personId={id} />,
     buttons: (
       <>
         <DeletePersonButton person={person} dates={dates} plans={plans} />
@@ -58,37 +70,53 @@ export function PersonDetail({ id }: { id: string }): ReactNode {
       </>
     ),
   };
-  const about = (
+  const profile = (
     <>
+      <LoadState {...datesLoading} />
+      <LoadState {...plansLoading} />
       <Gallery record={person} part="cover" />
       <PersonCard person={person} dates={dates} />
       <Gallery record={person} part="others" />
-      <Button
-        {...addAction('plan', { personId: id })}
-        label="Plan a date"
-        icon="calendar-outline"
-        variant="secondary"
-        compact
-      />
     </>
   );
-  if (items.length === 0) return <Screen {...frame}>{about}</Screen>;
+  if (items.length === 0) {
+    return (
+      <Screen {...frame}>
+        {profile}
+        <EmptyState {...NO_DATES} />
+      </Screen>
+    );
+  }
   return (
     <ListScreen<Entry<'plan'> | Entry<'dateLog'>>
       {...frame}
-      loading={datesLoading}
-      lead={about}
+      lead={profile}
       items={items}
       renderItem={(item) =>
         item.kind === 'plan' ? (
-          <ListGroup>
-            <PlanRow plan={item} withoutPerson />
-          </ListGroup>
+          <PlanRow plan={item} withoutPerson />
         ) : (
-          <DateRow date={item} ofOnePerson />
+          <DateRow date={item} withoutPerson />
         )
       }
       empty={NO_DATES}
     />
+  );
+}
+
+function PersonActions({ personId }: { personId: string }): ReactNode {
+  return (
+    <Row gap="sm">
+      <Column fill>
+        <Button
+          label="Plan a date"
+          variant="secondary"
+          onPress={addAction('plan', { personId }).onPress}
+        />
+      </Column>
+      <Column fill>
+        <Button label="Log a date" onPress={addAction('dateLog', { personId }).onPress} />
+      </Column>
+    </Row>
   );
 }

@@ -17,6 +17,7 @@ export function PersonEditor({ id, name = '' }: { id?: string; name?: string }):
             label="Name or nickname"
             autoCapitalize="words"
             autoComplete="off"
+            autoFocus={!id}
             {...form.field('name')}
           />
           <TextField

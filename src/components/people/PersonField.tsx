@@ -1,118 +1,114 @@
 import { router } from 'expo-router';
-import { useEffect, useEffectEvent, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { PERSONAL } from '@/domain/journals';
 import { Problem } from '@/domain/problem';
-import * as field from '@/domain/records/fields';
-import { fold } from '@/domain/text';
 import { useApp, useEntitlement } from '@/state/hooks';
 import { pastelFor } from '@/theme/tokens';
 import { Pill } from '@/ui/Choices';
-import { Field, type FieldProps } from '@/ui/Field';
+import { Field } from '@/ui/Field';
 import { Row } from '@/ui/layout';
 import { TextBox } from '@/ui/TextField';
 import { useAttempt } from '@/ui/useAttempt';
+import type { Fields } from '../editor/useFields';
 import { editorRoute } from '../records/kindLooks';
-import { useAcquaintances } from './useAcquaintances';
+import type { PersonValues } from './personValues';
 import { usePersonName } from './usePersonName';
+import { usePersonSearch } from './usePersonSearch';
 
-const MOST_OFFERED = 4;
+const LABEL = 'With';
 
-interface PersonFieldProps extends FieldProps<string> {
-  /** The form's, so that Save takes a name that was typed and left there. */
-  beforeSubmit?: (step: () => Promise<unknown>) => () => void;
-}
-
-/** Chooses a person's id: a recent one in a tap, any other by name, or a new one on the spot. */
-export function PersonField({
-  value,
-  onChange,
-  beforeSubmit,
-  ...labels
-}: PersonFieldProps): ReactNode {
+/** Selects a recent person in one tap, finds any other by name, or creates a new one. */
+export function PersonField({ form }: { form: Fields<PersonValues> }): ReactNode {
   const { edits, services } = useApp();
   const canCreate = useEntitlement('single').active;
   const { run } = useAttempt();
-  const { everyone, status } = useAcquaintances();
-  const [typed, setTyped] = useState<string>();
-  const named = useMemo(
-    () => everyone.map(({ id, person }) => ({ id, name: fold(person.data.name) })),
-    [everyone],
-  );
+  const personId = form.field('personId');
+  const personName = form.field('personName');
+  const typedName = personName.value.trim();
+  const selectedName = usePersonName(typedName ? null : personId.value);
+  const { options, exactMatchIds, isLoading } = usePersonSearch(typedName);
+  const [isSearchOpen, setIsSearchOpen] = useState(false);
 
-  const sought = fold(typed ?? '');
-  const namesakes = named.filter(({ name }) => name === sought);
-  const alike = named.filter(({ name }) => name !== sought && name.includes(sought));
-  const offered = [...namesakes, ...alike.slice(0, MOST_OFFERED)].map(({ id }) => id);
-  if (value && !offered.includes(value)) offered.unshift(value);
-  const newName = sought ? field.name.safeParse(typed) : undefined;
-  const isTyping = typed !== undefined || (status === 'ready' && everyone.length === 0);
-
-  function choose(id: string): void {
-    setTyped(undefined);
-    onChange(id);
+  function changeName(text: string): void {
+    setIsSearchOpen(true);
+    personName.onChange(text);
+    if (!text.trim()) personId.onChange('');
+    else if (!typedName) personId.onChange(services.crypto.uuid());
   }
 
-  async function add(): Promise<void> {
-    const name = typed ?? '';
+  function selectPerson(id: string): void {
+    setIsSearchOpen(false);
+    personName.onChange('');
+    personId.onChange(id);
+  }
+
+  async function createPerson(): Promise<void> {
     if (!canCreate) throw new Problem('Adding someone new needs a subscription.');
-    const id = services.crypto.uuid();
-    await edits.save({ journalId: PERSONAL, kind: 'person', id }, { name });
-    choose(id);
+    const id = personId.value;
+    await edits.save({ journalId: PERSONAL, kind: 'person', id }, { name: typedName });
+    selectPerson(id);
   }
 
-  async function takeTyped(): Promise<void> {
-    if (!sought) return;
-    const [only, another] = namesakes;
-    if (only && !another) return choose(only.id);
-    if (!only && alike.length === 0) return add();
-    throw new Problem(`Tap the person you mean by “${typed?.trim()}”, or add them.`);
+  async function resolveTypedName(): Promise<void> {
+    if (!typedName) return;
+    const [matchId] = exactMatchIds;
+    if (matchId && exactMatchIds.length === 1) return selectPerson(matchId);
+    if (options.length === 0) return createPerson();
+    throw new Problem(`Tap the person you mean by “${typedName}”, or add them.`);
   }
 
-  const takeOnSave = useEffectEvent(takeTyped);
-  useEffect(() => beforeSubmit?.(() => takeOnSave()), [beforeSubmit]);
+  const { beforeSubmit } = form;
+  const onBeforeSubmit = useEffectEvent(resolveTypedName);
+  useEffect(() => beforeSubmit(() => onBeforeSubmit()), [beforeSubmit]);
 
-  const pressAdd = () =>
-    canCreate ? run(add) : router.navigate(editorRoute('person', { name: typed ?? '' }));
-  const error = newName?.error?.issues[0]?.message ?? labels.error;
+  // Without an entitlement, the person editor shows the paywall.
+  const addPerson = () =>
+    canCreate ? run(createPerson) : router.navigate(editorRoute('person', { name: typedName }));
+  const showsInput = isSearchOpen || typedName !== '' || (!isLoading && options.length === 0);
+  // The ranking changes when the dates arrive, so no option is rendered before that.
+  const pills = isLoading ? [] : [...options];
+  if (selectedName && !pills.some(({ id }) => id === personId.value)) {
+    pills.unshift({ id: personId.value, label: selectedName });
+  }
+  const error = personName.error ?? personId.error;
 
   return (
-    <Field {...labels} error={error}>
-      {isTyping && (
+    <Field label={LABEL} error={error}>
+      {showsInput && (
         <TextBox
           label="Find or add a person"
           placeholder="Their name or nickname"
           autoCapitalize="words"
           autoComplete="off"
-          autoFocus={typed !== undefined}
+          autoFocus={isSearchOpen}
           returnKeyType="done"
-          value={typed ?? ''}
-          onChange={setTyped}
+          value={personName.value}
+          onChange={changeName}
           error={error}
-          onSubmitEditing={() => run(takeTyped)}
+          onSubmitEditing={() => run(resolveTypedName)}
         />
       )}
-      <Row role="group" aria-label={labels.label} wrap gap="sm">
-        {offered.map((id) => (
-          <PersonPill key={id} id={id} selected={id === value} onPress={() => choose(id)} />
+      <Row role="group" aria-label={LABEL} wrap gap="sm">
+        {pills.map(({ id, label }) => (
+          <Pill
+            key={id}
+            label={label}
+            tone={pastelFor(id)}
+            selected={id === personId.value}
+            onPress={() => selectPerson(id)}
+          />
         ))}
-        {newName?.data ? (
-          <Pill label={`Add “${newName.data}”`} icon="add" onPress={pressAdd} />
-        ) : null}
-        {!isTyping && (
-          <Pill label="Someone else" icon="person-add-outline" onPress={() => setTyped('')} />
+        {typedName !== '' && !error && (
+          <Pill label={`Add “${typedName}”`} icon="add" onPress={addPerson} />
+        )}
+        {!showsInput && (
+          <Pill
+            label="Someone else"
+            icon="person-add-outline"
+            onPress={() => setIsSearchOpen(true)}
+          />
         )}
       </Row>
     </Field>
   );
-}
-
-function PersonPill({
-  id,
-  ...pill
-}: {
-  id: string;
-  selected: boolean;
-  onPress(): void;
-}): ReactNode {
-  return <Pill label={usePersonName(id)} tone={pastelFor(id)} {...pill} />;
 }

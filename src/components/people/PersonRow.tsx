@@ -1,26 +1,39 @@
 import { router } from 'expo-router';
 import { memo, type ReactNode } from 'react';
-import type { Acquaintance } from '@/domain/people';
+import type { Day } from '@/domain/days';
+import type { Entry } from '@/domain/records/record';
 import { useApp } from '@/state/hooks';
-import { pastelFor } from '@/theme/tokens';
 import { Chip } from '@/ui/Chip';
 import { ListGroup, ListRow } from '@/ui/ListRow';
-import { Avatar } from '@/ui/tiles';
 import { recordRoute } from '../records/kindLooks';
+import { PersonAvatar } from './PersonAvatar';
 import { STATUS_LOOKS } from './statuses';
 
-export const PersonRow = memo(function PersonRow({ person, lastDate }: Acquaintance): ReactNode {
+interface PersonRowProps {
+  person: Entry<'person'>;
+  lastDate: Day | undefined;
+  areDatesLoaded: boolean;
+}
+
+const NO_BREAK_SPACE = '\u00a0';
+
+export const PersonRow = memo(function PersonRow({
+  person,
+  lastDate,
+  areDatesLoaded,
+}: PersonRowProps): ReactNode {
   const { formats } = useApp();
-  const { name, status, photoIds } = person.data;
-  const unbrokenDay = lastDate && formats.shortDay(lastDate).replaceAll(' ', '\u00a0');
+  const day = lastDate && formats.shortDay(lastDate).replaceAll(' ', NO_BREAK_SPACE);
+  // The blank line keeps the row's layout stable while the dates load.
+  const fallback = areDatesLoaded ? 'No dates yet' : NO_BREAK_SPACE;
   return (
     <ListGroup>
       <ListRow
-        title={name}
-        detail={lastDate ? `Last date ${unbrokenDay}` : 'No dates yet'}
+        title={person.data.name}
+        detail={day ? `Last date ${day}` : fallback}
         lines={2}
-        leading={<Avatar name={name} tone={pastelFor(person.id)} photoId={photoIds[0]} />}
-        trailing={<Chip {...STATUS_LOOKS[status]} />}
+        leading={<PersonAvatar person={person} />}
+        trailing={<Chip {...STATUS_LOOKS[person.data.status]} />}
         onPress={() => router.navigate(recordRoute(person))}
       />
     </ListGroup>

@@ -38,6 +38,7 @@ export function BucketItemEditor({ id }: { id?: string }): ReactNode {
           <TextField
             label="Title"
             placeholder="Somewhere to go, something to try"
+            autoFocus={!id}
             {...form.field('title')}
           />
           <Choices

@@ -12,11 +12,7 @@ export function NextPlan(): ReactNode {
   return (
     <Section title="Next plan">
       <LoadState {...loading} />
-      {next && (
-        <ListGroup>
-          <PlanRow plan={next} />
-        </ListGroup>
-      )}
+      {next && <PlanRow plan={next} />}
       {!next && loading.status === 'ready' && (
         <ListGroup>
           <ListRow

@@ -34,13 +34,14 @@ export function PlanCard({ plan, preview }: PlanCardProps): ReactNode {
   const heading = isNamedForPerson ? `${title} with ${name}` : title;
   const day = formats[yearOf(date) === yearOf(today) ? 'weekday' : 'day'](date);
   const when = `${day} at ${formats.time(time)}`;
-  const company = personId && !isNamedForPerson ? name : '';
+  // The detail screen shows the person in a row of its own.
+  const personName = preview && !isNamedForPerson ? name : '';
 
   return (
     <Card
       hero
       gap="lg"
-      label={[heading, company, when, place].filter(Boolean).join(', ')}
+      label={[heading, personName, when, place].filter(Boolean).join(', ')}
       onPress={preview ? () => router.navigate(recordRoute(plan)) : undefined}
     >
       <Row align="flex-start">
@@ -55,7 +56,7 @@ export function PlanCard({ plan, preview }: PlanCardProps): ReactNode {
         <DayTile day={date} tone={tone} />
       </Row>
       <Column gap="sm">
-        <Fact icon="person-outline" text={company} />
+        <Fact icon="person-outline" text={personName} />
         <Fact icon="time-outline" text={when} />
         <Fact icon="location-outline" text={place} />
       </Column>

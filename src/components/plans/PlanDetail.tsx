@@ -10,6 +10,7 @@ import { useModeJournal } from '@/state/journalHooks';
 import { Button } from '@/ui/Button';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { useAttempt } from '@/ui/useAttempt';
+import { PersonLink } from '../people/PersonLink';
 import { editorRoute } from '../records/kindLooks';
 import { RecordDetail } from '../records/RecordDetail';
 import { CalendarButton } from './CalendarButton';
@@ -23,6 +24,7 @@ export function PlanDetail({ id }: { id: string }): ReactNode {
       {(plan) => (
         <>
           <PlanCard plan={plan} />
+          {plan.data.personId ? <PersonLink personId={plan.data.personId} /> : null}
           {!journal.readOnly && <NextSteps plan={plan} />}
         </>
       )}
@@ -47,28 +49,25 @@ function NextSteps({ plan }: { plan: Entry<'plan'> }): ReactNode {
     router.navigate(
       editorRoute('dateLog', { from: plan.id, personId: personId ?? '', date, place }),
     );
-  async function complete(): Promise<void> {
+  async function markDone(): Promise<void> {
     if ((await setStatus('done')) && !isSingle) await offerMemory({ from: plan.id, title, date });
   }
 
-  const completingComesFirst = stage === 'passed' && !isSingle;
+  const logAction = { label: 'Log this date', icon: 'wine-outline', onPress: logDate } as const;
+  const doneAction = { label: 'Mark as done', icon: 'checkmark', onPress: markDone } as const;
+  const modeActions = isSingle ? [logAction, doneAction] : [doneAction];
+  const finishActions = status === 'planned' ? modeActions : [];
+  // Until the plan has passed, the screen's primary button is "Add to calendar".
+  const primaryAction = stage === 'passed' ? finishActions[0] : undefined;
+  const otherActions = finishActions.filter((action) => action !== primaryAction);
   return (
     <>
       <CalendarButton plan={plan} isUpcoming={stage === 'upcoming'} />
-      {completingComesFirst && <Button label="Mark as done" icon="checkmark" onPress={complete} />}
-      {stage === 'passed' && isSingle && (
-        <Button label="Log this date" icon="wine-outline" onPress={logDate} />
-      )}
+      {primaryAction && <Button {...primaryAction} />}
       <ListGroup>
-        {status === 'planned' && !completingComesFirst && (
-          <ListRow
-            title="Mark as done"
-            icon="checkmark"
-            tone="sage"
-            trailing={null}
-            onPress={complete}
-          />
-        )}
+        {otherActions.map(({ label, ...action }) => (
+          <ListRow key={label} title={label} tone="sage" trailing={null} {...action} />
+        ))}
         <ListRow
           title={status === 'planned' ? 'Cancel plan' : 'Move back to planned'}
           icon={status === 'planned' ? 'close' : 'arrow-undo-outline'}

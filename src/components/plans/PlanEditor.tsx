@@ -10,6 +10,7 @@ import { TextField } from '@/ui/TextField';
 import { RecordEditor } from '../editor/RecordEditor';
 import type { ToInput } from '../editor/useFields';
 import { PersonField } from '../people/PersonField';
+import { omitPersonName } from '../people/personValues';
 
 const USUAL_TIME = '19:00';
 
@@ -24,6 +25,7 @@ export function PlanEditor({ id, personId = '' }: { id?: string; personId?: stri
     return {
       title: data && data.title !== fallbackTitle ? data.title : '',
       personId: data?.personId ?? personId,
+      personName: '',
       date: shown?.date ?? tomorrow,
       time: shown?.time ?? USUAL_TIME,
       shown,
@@ -34,7 +36,7 @@ export function PlanEditor({ id, personId = '' }: { id?: string; personId?: stri
   }
 
   const toInput: ToInput<ReturnType<typeof toValues>> = (values, reject) => {
-    const { date, time, shown, ...plan } = values;
+    const { date, time, shown, ...plan } = omitPersonName(values, reject);
     const start = readStart({ date, time }, shown);
     if (typeof start !== 'string') reject(start.field, start.problem);
     if (isSingle && !plan.personId) reject('personId', "Choose who it's with");
@@ -58,9 +60,14 @@ export function PlanEditor({ id, personId = '' }: { id?: string; personId?: stri
       {(form) => (
         <>
           {isSingle ? (
-            <PersonField label="With" {...form.field('personId')} />
+            <PersonField form={form} />
           ) : (
-            <TextField label="Title" placeholder="What's the plan?" {...form.field('title')} />
+            <TextField
+              label="Title"
+              placeholder="What's the plan?"
+              autoFocus={!id}
+              {...form.field('title')}
+            />
           )}
           <DateField label="Date" {...form.field('date')} />
           <DateField label="Time" mode="time" {...form.field('time')} />
@@ -69,7 +76,7 @@ export function PlanEditor({ id, personId = '' }: { id?: string; personId?: stri
             <TextField
               label="Title"
               placeholder={UNTITLED_PLAN}
-              hint="Optional. Your calendar and widgets show this, not their name."
+              hint="Optional. Your calendar shows this, not their name."
               {...form.field('title')}
             />
           )}

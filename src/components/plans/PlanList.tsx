@@ -1,7 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { PLAN_STAGES } from '@/domain/plans';
 import { useModeJournal } from '@/state/journalHooks';
-import { ListGroup } from '@/ui/ListRow';
 import { ListScreen, titled } from '@/ui/ListScreen';
 import { addAction, KIND_LOOKS } from '../records/kindLooks';
 import { PlanCard } from './PlanCard';
@@ -27,13 +26,7 @@ export function PlanList({ toolbar }: { toolbar?: ReactNode }): ReactNode {
       loading={loading}
       items={items}
       renderItem={(plan) =>
-        plan === plans.upcoming[0] ? (
-          <PlanCard plan={plan} preview />
-        ) : (
-          <ListGroup>
-            <PlanRow plan={plan} />
-          </ListGroup>
-        )
+        plan === plans.upcoming[0] ? <PlanCard plan={plan} preview /> : <PlanRow plan={plan} />
       }
       empty={{
         ...KIND_LOOKS.plan,

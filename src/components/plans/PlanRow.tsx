@@ -6,7 +6,7 @@ import { shownStart, stageOf, UNTITLED_PLAN } from '@/domain/plans';
 import type { Entry } from '@/domain/records/record';
 import { capitalised } from '@/domain/text';
 import { useApp, useNow, useToday } from '@/state/hooks';
-import { ListRow } from '@/ui/ListRow';
+import { ListGroup, ListRow } from '@/ui/ListRow';
 import { DayTile } from '@/ui/tiles';
 import { usePersonName } from '../people/usePersonName';
 import { recordRoute } from '../records/kindLooks';
@@ -18,7 +18,6 @@ interface PlanRowProps {
   withoutPerson?: boolean;
 }
 
-/** A row of a `ListGroup`. */
 export const PlanRow = memo(function PlanRow({ plan, withoutPerson }: PlanRowProps): ReactNode {
   const { formats } = useApp();
   const today = useToday();
@@ -33,12 +32,14 @@ export const PlanRow = memo(function PlanRow({ plan, withoutPerson }: PlanRowPro
       : formats[yearOf(date) === yearOf(today) ? 'shortWeekday' : 'shortDay'](date);
   const outcome = withoutPerson && stage !== 'upcoming' && STAGE_LOOKS[stage].label;
   return (
-    <ListRow
-      title={personId && !withoutPerson ? named : title}
-      detail={[outcome, `${when} at ${formats.time(time)}`, place].filter(Boolean).join(' · ')}
-      leading={<DayTile day={date} tone={STAGE_LOOKS[stage].tone} />}
-      lines={2}
-      onPress={() => router.navigate(recordRoute(plan))}
-    />
+    <ListGroup>
+      <ListRow
+        title={personId && !withoutPerson ? named : title}
+        detail={[outcome, `${when} at ${formats.time(time)}`, place].filter(Boolean).join(' · ')}
+        leading={<DayTile day={date} tone={STAGE_LOOKS[stage].tone} />}
+        lines={2}
+        onPress={() => router.navigate(recordRoute(plan))}
+      />
+    </ListGroup>
   );
 });

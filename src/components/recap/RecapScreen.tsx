@@ -1,19 +1,19 @@
 import { useMemo, useState, type ReactNode } from 'react';
-import { PERSONAL } from '@/domain/journals';
 import { readRange } from '@/domain/stats/range';
 import { describeRecap, recapOf, type Recap } from '@/domain/stats/recap';
 import { useApp } from '@/state/hooks';
-import { useEntries } from '@/state/recordHooks';
 import { Button } from '@/ui/Button';
 import { ListGroup, ToggleRow } from '@/ui/ListRow';
 import { LoadState } from '@/ui/LoadState';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
 import { loadArtwork } from '../drawing/loadArtwork';
-import { QuietRange } from '../stats/QuietRange';
+import { EmptyRange } from '../stats/EmptyRange';
 import { RangePicker } from '../stats/RangePicker';
 import { useSummary } from '../stats/useSummary';
 import { RecapPreview } from './RecapPreview';
+import { useNamesById } from './useNamesById';
 
 export function RecapScreen(params: { range?: string }): ReactNode {
   const { formats, services } = useApp();
@@ -22,14 +22,13 @@ export function RecapScreen(params: { range?: string }): ReactNode {
   const [range, setRange] = useState(readRange(params.range));
   const [showAmounts, setShowAmounts] = useState(false);
   const { summary, bounds, loading: datesLoading } = useSummary(range);
-  const { entries: people, ...peopleLoading } = useEntries(PERSONAL, 'person');
-  // Names can't be kept off the card until they are known.
-  const knowsNames = peopleLoading.status === 'ready' || peopleLoading.status === 'damaged';
-  const loading = knowsNames ? datesLoading : peopleLoading;
-  const recap = useMemo(() => {
-    const names = people.map(({ data }) => data.name);
-    return knowsNames && recapOf(summary, { range, showAmounts, names, formats, locale });
-  }, [knowsNames, summary, range, showAmounts, people, formats, locale]);
+  const { namesById, ...namesLoading } = useNamesById();
+  // Names can't be redacted until they have loaded.
+  const loading = namesById ? datesLoading : namesLoading;
+  const recap = useMemo(
+    () => namesById && recapOf(summary, { range, showAmounts, namesById, formats, locale }),
+    [namesById, summary, range, showAmounts, formats, locale],
+  );
 
   async function share(shown: Recap): Promise<void> {
     const { artwork, fallbackFontUris } = await loadArtwork(
@@ -63,14 +62,18 @@ export function RecapScreen(params: { range?: string }): ReactNode {
           <ListGroup>
             <ToggleRow
               title="Show amounts"
-              detail="Never names or photos"
+              icon="wallet-outline"
+              tone="cream"
               value={showAmounts}
               onChange={setShowAmounts}
             />
           </ListGroup>
+          <Text variant="caption" soft centered>
+            Names and photos stay off the card.
+          </Text>
         </>
       ) : (
-        loading.status === 'ready' && <QuietRange range={range} />
+        loading.status === 'ready' && <EmptyRange range={range} onChange={setRange} />
       )}
     </Screen>
   );

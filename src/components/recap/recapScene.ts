@@ -1,4 +1,5 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
+import type { Figure } from '@/domain/stats/figures';
 import type { Recap } from '@/domain/stats/recap';
 import { darkTheme, lightTheme } from '@/theme/tokens';
 import { FEELING_LOOKS } from '../dates/feelingLooks';
@@ -22,6 +23,7 @@ const { text: color, softText, tones, action, onAction, card, cardEdge, floating
 const LEFT = 80;
 const WIDTH = CARD.width - 2 * LEFT;
 const CORNER = 56;
+const MAX_SHORT_VALUE_LENGTH = 6;
 const PIN = 'M0 34C-10 22 -26 8 -26 -9a26 26 0 0 1 52 0C26 8 10 22 0 34Z';
 const HEART = 'M0 15C-26 -2 -14 -22 0 -8C14 -22 26 -2 0 15Z';
 
@@ -74,14 +76,19 @@ const figureRow: Part = (canvas, write, { figures }) => {
   const panel = [LEFT, 780, WIDTH, 190] as const;
   drawPanel(canvas, panel, CORNER, fill(card));
   drawPanel(canvas, panel, CORNER, stroke(cardEdge, 3));
-  figures.forEach(({ value, label }, index) => {
-    const x = LEFT + 52 + index * 250;
-    // The last has the rest of the row, since it may hold sums in several currencies.
-    const width = index === figures.length - 1 ? LEFT + WIDTH - 36 - x : 180;
+  // A long value, such as totals in several currencies, spans two columns.
+  const getSpan = ({ value }: Figure) => (value.length > MAX_SHORT_VALUE_LENGTH ? 2 : 1);
+  const columnWidth = (WIDTH - 24) / figures.reduce((sum, figure) => sum + getSpan(figure), 0);
+  let x = LEFT + 52;
+  figures.forEach((figure, index) => {
+    const { value, label } = figure;
+    const cellWidth = columnWidth * getSpan(figure);
+    const width = cellWidth - 64;
     if (index > 0) canvas.drawLine(x - 40, 822, x - 40, 928, stroke(lightTheme.hairline, 3));
     const lines = value.includes('+') ? 2 : 1;
     write(canvas, value, { box: [x, 808, width, 90], size: 76, tracking: -0.03, color, lines });
     write(canvas, label, { box: [x, 896, width, 44], size: 34, weight: 'medium', color: softText });
+    x += cellWidth;
   });
 };
 
@@ -102,7 +109,7 @@ const topPlace: Part = (canvas, write, { place }) => {
     color: accent,
   });
   // No tracking: it would pull joined scripts such as Arabic apart.
-  write(canvas, place.value, { box: [x, 1076, 700, 120], size: 84, lines: 3, color: onAction });
+  write(canvas, place.value, { box: [x, 1082, 700, 110], size: 84, lines: 3, color: onAction });
 };
 
 const signature: Part = (canvas, write) => {

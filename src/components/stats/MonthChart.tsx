@@ -1,7 +1,8 @@
-import { useCallback, useState, type ReactNode } from 'react';
+import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Day } from '@/domain/days';
 import { axisTop, labelStep, type MonthCount } from '@/domain/stats/chart';
-import { monthNumber, rangeName, type Range } from '@/domain/stats/range';
+import { monthNumber, rangeName } from '@/domain/stats/range';
 import { counted } from '@/domain/text';
 import { useApp } from '@/state/hooks';
 import { useTheme } from '@/theme/useTheme';
@@ -15,34 +16,46 @@ import { PLOT } from './plot';
 
 type Months = { months: readonly MonthCount[] };
 
-export function MonthChart({ months, range }: Months & { range: Range }): ReactNode {
+interface MonthChartProps extends Months {
+  /** Months after this day are not plotted. */
+  lastDay: Day;
+}
+
+export function MonthChart({ months, lastDay }: MonthChartProps): ReactNode {
   const [asText, setAsText] = useState(false);
+  // Future months stay on the axis, but plotting them as zero would look like a decline.
+  const points = useMemo(() => months.filter(({ month }) => month <= lastDay), [months, lastDay]);
   const toggle = {
     label: asText ? 'Show chart' : 'Show as text',
     onPress: () => setAsText(!asText),
   };
   return (
     <Section title="Dates per month" action={toggle}>
-      <Card padding="lg">
-        {asText ? <MonthTable months={months} /> : <LineChart months={months} range={range} />}
+      <Card gap="lg">
+        {asText ? <MonthTable months={points} /> : <LineChart months={months} points={points} />}
       </Card>
     </Section>
   );
 }
 
-function LineChart({ months, range }: Months & { range: Range }): ReactNode {
+interface LineChartProps extends Months {
+  /** The leading part of `months` that is plotted. */
+  points: readonly MonthCount[];
+}
+
+function LineChart({ months, points }: LineChartProps): ReactNode {
   const { formats } = useApp();
   const theme = useTheme();
-  const top = axisTop(months);
+  const top = axisTop(points);
+  const monthCount = months.length;
   const compose = useCallback<Compose>(
     ({ artwork, width }) => {
-      const counts = months.map(({ count }) => count);
-      const marked = months.findIndex(({ month }) => month === range);
-      return artwork.lineScene({ counts, top, marked, width, theme });
+      const counts = points.map(({ count }) => count);
+      return artwork.lineScene({ counts, monthCount, top, width, theme });
     },
-    [months, range, top, theme],
+    [points, monthCount, top, theme],
   );
-  const busiest = months.reduce((most, month) => (month.count >= most.count ? month : most));
+  const busiest = points.reduce((most, month) => (month.count >= most.count ? month : most));
   const peak = `Busiest: ${rangeName(busiest.month, formats)}, ${counted(busiest.count, 'date')}`;
   return (
     <Column gap="xs">
@@ -55,7 +68,7 @@ function LineChart({ months, range }: Months & { range: Range }): ReactNode {
         </Column>
         <Column fill gap="none">
           <Drawing
-            label={`Line chart of dates over ${months.length} months. ${peak}`}
+            label={`Line chart of dates over ${counted(points.length, 'month')}. ${peak}`}
             compose={compose}
             style={styles.plot}
           />

@@ -1,22 +1,48 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { MonthCount } from '@/domain/stats/chart';
+import { counted } from '@/domain/text';
 import { useApp } from '@/state/hooks';
-import { Column } from '@/ui/layout';
+import { space } from '@/theme/tokens';
+import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 
-/** Every point of the chart in words, the latest year first. */
+/** The chart's text equivalent: a grid of months for each year, the latest year first. */
 export function MonthTable({ months }: { months: readonly MonthCount[] }): ReactNode {
-  const { formats } = useApp();
-  const years = new Map<string, string[]>();
-  for (const { month, count } of months) {
-    const year = month.slice(0, 4);
-    const words = `${formats.shortMonth(`${month}-01`)}:\u00a0${count}`;
-    years.set(year, [...(years.get(year) ?? []), words]);
-  }
-  return [...years].reverse().map(([year, counts]) => (
-    <Column key={year} accessible gap="xxs">
+  const years = [...new Set(months.map(({ month }) => month.slice(0, 4)))].reverse();
+  return years.map((year) => (
+    <Column key={year} gap="none">
       <Text variant="strong">{year}</Text>
-      <Text soft>{counts.join(', ')}</Text>
+      <Row role="list" wrap gap="none">
+        {months
+          .filter(({ month }) => month.startsWith(year))
+          .map((monthCount) => (
+            <MonthCell key={monthCount.month} {...monthCount} />
+          ))}
+      </Row>
     </Column>
   ));
 }
+
+function MonthCell({ month, count }: MonthCount): ReactNode {
+  const { formats } = useApp();
+  const firstDay = `${month}-01`;
+  return (
+    <Column
+      accessible
+      role="listitem"
+      aria-label={`${formats.month(firstDay)}, ${counted(count, 'date')}`}
+      gap="none"
+      style={styles.cell}
+    >
+      <Text variant="small" soft maxFontSizeMultiplier={1.3}>
+        {formats.shortMonth(firstDay)}
+      </Text>
+      <Text variant="strong" soft={count === 0} maxFontSizeMultiplier={1.3}>
+        {count}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ cell: { minWidth: '16.6%', paddingTop: space.sm } });

@@ -37,9 +37,11 @@ export function RangePicker({ range, bounds, onChange }: RangePickerProps): Reac
       {unit !== 'all' && (
         <Row justify="space-between">
           <IconButton label={`Previous ${unit}`} icon="chevron-back" {...stepBy(-1)} />
-          <Text variant="heading" centered aria-live="polite" maxFontSizeMultiplier={1.4}>
-            {rangeName(range, formats)}
-          </Text>
+          <Column fill aria-live="polite">
+            <Text variant="heading" centered maxFontSizeMultiplier={1.4}>
+              {rangeName(range, formats)}
+            </Text>
+          </Column>
           <IconButton label={`Next ${unit}`} icon="chevron-forward" {...stepBy(1)} />
         </Row>
       )}

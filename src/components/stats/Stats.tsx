@@ -4,8 +4,8 @@ import { datesPerMonth } from '@/domain/stats/chart';
 import { ALL_TIME } from '@/domain/stats/range';
 import { LoadState } from '@/ui/LoadState';
 import { Screen } from '@/ui/Screen';
+import { EmptyRange } from './EmptyRange';
 import { MonthChart } from './MonthChart';
-import { QuietRange } from './QuietRange';
 import { RangePicker } from './RangePicker';
 import { Overview, SpendingSection, TopPlaces } from './sections';
 import { useSummary } from './useSummary';
@@ -29,12 +29,12 @@ export function Stats(): ReactNode {
       {hasFigures ? (
         <>
           <Overview {...summary} onRecap={openRecap} />
-          <MonthChart months={months} range={range} />
+          <MonthChart months={months} lastDay={bounds[1]} />
           <SpendingSection {...summary} />
           <TopPlaces {...summary} />
         </>
       ) : (
-        loading.status === 'ready' && <QuietRange range={range} />
+        loading.status === 'ready' && <EmptyRange range={range} onChange={setRange} />
       )}
     </Screen>
   );

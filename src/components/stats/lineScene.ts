@@ -5,22 +5,22 @@ import { PLOT } from './plot';
 
 interface Line {
   counts: readonly number[];
+  /** The length of the time axis. `counts` may be shorter. */
+  monthCount: number;
   /** The count at the top of the axis. */
   top: number;
-  /** The index of a point to single out. */
-  marked: number;
   width: number;
   theme: Theme;
 }
 
 const MOST_DOTS = 24;
 
-export function lineScene({ counts, top, marked, width, theme }: Line): Scene {
+export function lineScene({ counts, monthCount, top, width, theme }: Line): Scene {
   const { height, inset } = PLOT;
   const [right, floor] = [width - inset, height - inset];
   const color = theme.tones.lilac.text;
   const isSparse = counts.length <= MOST_DOTS;
-  const stride = (right - inset) / (counts.length - 1);
+  const stride = (right - inset) / (monthCount - 1);
   const points = counts.map((count, index) => ({
     x: inset + index * stride,
     y: floor - (count / top) * (floor - inset),
@@ -50,8 +50,9 @@ export function lineScene({ counts, top, marked, width, theme }: Line): Scene {
       drawOutline(canvas, curve, stroke(color, isSparse ? 2.5 : 1.5));
       if (!isSparse) return;
       points.forEach(({ x, y }, index) => {
-        canvas.drawCircle(x, y, index === marked ? 6.5 : 4, fill(color));
-        if (index !== marked) canvas.drawCircle(x, y, 2, fill(theme.floating));
+        const isLatest = index === points.length - 1;
+        canvas.drawCircle(x, y, isLatest ? 6 : 4, fill(color));
+        if (!isLatest) canvas.drawCircle(x, y, 2, fill(theme.floating));
       });
     },
   };

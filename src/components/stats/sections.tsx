@@ -2,7 +2,7 @@ import { Fragment, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Money } from '@/domain/money/amounts';
 import { formatMoney } from '@/domain/money/writing';
-import { figureOf } from '@/domain/stats/recap';
+import { createCountFigure, createFeelingFigure } from '@/domain/stats/figures';
 import type { Summary } from '@/domain/stats/summary';
 import { counted } from '@/domain/text';
 import { useApp } from '@/state/hooks';
@@ -26,15 +26,15 @@ export function Overview({
   if (averageFeeling === undefined) return null;
   return (
     <Card hero>
-      <Row justify="space-between" wrap gap="sm">
+      <Row justify="space-between" gap="sm">
         <Text variant="title">{counted(dates, 'date')}</Text>
         <Button label="Recap" icon="sparkles-outline" compact onPress={onRecap} />
       </Row>
       <Figures
         items={[
-          figureOf(people, 'person', 'people'),
-          figureOf(places.length, 'place'),
-          { value: averageFeeling.toFixed(1), label: 'feeling' },
+          createCountFigure(people, 'person', 'people'),
+          createCountFigure(places.length, 'place'),
+          createFeelingFigure(averageFeeling),
         ]}
       />
     </Card>

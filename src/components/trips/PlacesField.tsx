@@ -5,6 +5,7 @@ import { Button, IconButton } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Field } from '@/ui/Field';
 import { Column, Row } from '@/ui/layout';
+import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import type { Fields } from '../editor/useFields';
 import { filledPlaces, type PlaceValues, type TripValues } from './tripForm';
@@ -12,7 +13,13 @@ import { filledPlaces, type PlaceValues, type TripValues } from './tripForm';
 export function PlacesField({ form }: { form: Fields<TripValues> }): ReactNode {
   const { value: places, onChange, error } = form.field('places');
   const filled = filledPlaces(places);
-  const nextKey = Math.max(-1, ...places.map(({ key }) => key)) + 1;
+  const [addedKey, setAddedKey] = useState<number>();
+
+  function addPlace(): void {
+    const key = Math.max(-1, ...places.map((place) => place.key)) + 1;
+    setAddedKey(key);
+    onChange([...places, { key, name: '', lat: '', lng: '' }]);
+  }
 
   return (
     <Field label="Places" error={error}>
@@ -25,6 +32,7 @@ export function PlacesField({ form }: { form: Fields<TripValues> }): ReactNode {
               place={place}
               number={index + 1}
               isLast={index === others.length}
+              autoFocus={place.key === addedKey}
               errorOf={(field) => form.errorAt(`places.${filled.indexOf(place)}.${field}`)}
               onChange={(change) =>
                 onChange(places.map((other) => (other === place ? { ...place, ...change } : other)))
@@ -42,7 +50,7 @@ export function PlacesField({ form }: { form: Fields<TripValues> }): ReactNode {
             icon="location-outline"
             variant="secondary"
             compact
-            onPress={() => onChange([...places, { key: nextKey, name: '', lat: '', lng: '' }])}
+            onPress={addPlace}
           />
         )}
       </Column>
@@ -54,6 +62,7 @@ interface PlaceFieldsProps {
   place: PlaceValues;
   number: number;
   isLast: boolean;
+  autoFocus: boolean;
   errorOf(field: Axis | 'name'): string | undefined;
   onChange(change: Partial<PlaceValues>): void;
   onMove(step: -1 | 1): void;
@@ -64,13 +73,14 @@ function PlaceFields({
   place,
   number,
   isLast,
+  autoFocus,
   errorOf,
   onChange,
   onMove,
   onRemove,
 }: PlaceFieldsProps): ReactNode {
   const [withCoordinates, setWithCoordinates] = useState(!!(place.lat || place.lng));
-  const coordinate = (axis: Axis, label: string) => (
+  const renderCoordinate = (axis: Axis, label: string) => (
     <Column fill>
       <TextField
         label={label}
@@ -91,19 +101,27 @@ function PlaceFields({
     <Card padding="md" gap="sm">
       <TextField
         label={`Place ${number}`}
+        placeholder="A town, a beach, a café"
         autoCapitalize="words"
+        autoFocus={autoFocus}
         value={place.name}
         error={errorOf('name')}
         onChange={(name) => onChange({ name })}
       />
       {withCoordinates && (
         <Row gap="sm" align="flex-start">
-          {coordinate('lat', 'Latitude')}
-          {coordinate('lng', 'Longitude')}
+          {renderCoordinate('lat', 'Latitude')}
+          {renderCoordinate('lng', 'Longitude')}
         </Row>
       )}
-      <Row gap="none" justify={withCoordinates ? 'flex-end' : 'space-between'} wrap>
-        {!withCoordinates && (
+      <Row gap="none" justify="space-between" wrap>
+        {withCoordinates ? (
+          <Column fill padding="xs">
+            <Text variant="caption" soft>
+              Or paste both at once
+            </Text>
+          </Column>
+        ) : (
           <Button
             label="Coordinates"
             variant="secondary"

@@ -4,18 +4,20 @@ import type { Entry } from '@/domain/records/record';
 import { counted } from '@/domain/text';
 import { tripDates, tripLength } from '@/domain/trips';
 import { useApp } from '@/state/hooks';
+import { pastelFor } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
-import { Cover } from '@/ui/Cover';
 import { Column, Row } from '@/ui/layout';
+import { Photo } from '@/ui/Photo';
 import { Text } from '@/ui/Text';
 import { recordRoute } from '../records/kindLooks';
+import { RouteCover } from './RouteCover';
 
 export const TripCard = memo(function TripCard({ trip }: { trip: Entry<'trip'> }): ReactNode {
   const [photoId] = trip.data.photoIds;
   return (
     <Card padding="xs" gap="none" onPress={() => router.navigate(recordRoute(trip))}>
-      <Cover photoId={photoId} ratio={photoId ? 2 : 3.4} seed={trip.id} icon="map-outline" />
+      {photoId ? <Photo id={photoId} ratio={2} /> : <RouteCover tone={pastelFor(trip.id)} />}
       <Column padding="lg">
         <TripSummary trip={trip} />
       </Column>

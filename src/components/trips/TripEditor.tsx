@@ -24,8 +24,13 @@ export function TripEditor({ id }: { id?: string }): ReactNode {
     >
       {(form) => (
         <>
-          <TextField label="Title" placeholder="Where did you go?" {...form.field('title')} />
-          <TripDates form={form} />
+          <TextField
+            label="Title"
+            placeholder="Where did you go?"
+            autoFocus={!id}
+            {...form.field('title')}
+          />
+          <TripDates form={form} isNew={!id} />
           <PlacesField form={form} />
           <PhotosField form={form} max={MAX_TRIP_PHOTOS} />
         </>
@@ -34,10 +39,10 @@ export function TripEditor({ id }: { id?: string }): ReactNode {
   );
 }
 
-function TripDates({ form }: { form: Fields<TripValues> }): ReactNode {
+function TripDates({ form, isNew }: { form: Fields<TripValues>; isNew: boolean }): ReactNode {
   const [start, end] = [form.field('startDate'), form.field('endDate')];
-  // Until the end is chosen it follows the start, so a trip from years ago needs no second search.
-  const [endFollows, setEndFollows] = useState(start.value === end.value);
+  // A new trip's end follows its start until it is set, so its picker opens on the right month.
+  const [endFollows, setEndFollows] = useState(isNew && start.value === end.value);
   const length = tripLength(form.values);
   return (
     <>

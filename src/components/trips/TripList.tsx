@@ -1,4 +1,5 @@
 import { useMemo, type ReactNode } from 'react';
+import { createCountFigure } from '@/domain/stats/figures';
 import { tripTotals } from '@/domain/trips';
 import { useJournal } from '@/state/journalHooks';
 import { useEntries } from '@/state/recordHooks';
@@ -16,9 +17,9 @@ export function TripList(): ReactNode {
     [entries],
   );
   const totals = [
-    { value: entries.length, label: entries.length === 1 ? 'trip' : 'trips' },
-    { value: places, label: places === 1 ? 'place' : 'places' },
-    { value: daysAway, label: daysAway === 1 ? 'day away' : 'days away' },
+    createCountFigure(entries.length, 'trip'),
+    createCountFigure(places, 'place'),
+    createCountFigure(daysAway, 'day away', 'days away'),
   ];
   return (
     <ListScreen

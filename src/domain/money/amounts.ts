@@ -15,8 +15,9 @@ const SCALE = 4;
 
 /** The amount in ten-thousandths. */
 export function toUnits(amount: Amount): bigint {
-  const [whole = '', fraction = ''] = amount.split('.');
-  return BigInt(whole + fraction.padEnd(SCALE, '0'));
+  const pointIndex = amount.indexOf('.');
+  const decimalCount = pointIndex < 0 ? 0 : amount.length - pointIndex - 1;
+  return BigInt(amount.replace('.', '') + '0'.repeat(SCALE - decimalCount));
 }
 
 /** A whole amount gets no decimals, and any other gets all of its currency's. */

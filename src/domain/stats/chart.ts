@@ -1,4 +1,4 @@
-import { monthAt, monthNumber, unitOf, type Bounds, type Range } from './range';
+import { monthAt, monthNumber, sliceRange, unitOf, type Bounds, type Range } from './range';
 import type { Logged } from './summary';
 
 export interface MonthCount {
@@ -13,7 +13,7 @@ const LABEL_STEPS = [1, 2, 3, 6, 12, 24, 60, 120, 240];
 
 /** Every month of the range in order, the empty ones too. */
 export function datesPerMonth(
-  dates: readonly Logged[],
+  latestFirst: readonly Logged[],
   range: Range,
   bounds: Bounds,
 ): MonthCount[] {
@@ -25,14 +25,9 @@ export function datesPerMonth(
   const [from, to] = spans[unitOf(range)];
   const last = monthNumber(to);
   const first = Math.min(monthNumber(from), last - FEWEST_MONTHS + 1);
-  const counts = new Map<Range, number>();
-  for (const { data } of dates) {
-    const month = data.date.slice(0, 7);
-    counts.set(month, (counts.get(month) ?? 0) + 1);
-  }
   return Array.from({ length: last - first + 1 }, (_, index) => {
     const month = monthAt(first + index);
-    return { month, count: counts.get(month) ?? 0 };
+    return { month, count: sliceRange(latestFirst, month).length };
   });
 }
 

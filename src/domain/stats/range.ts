@@ -39,6 +39,32 @@ export function boundsOf(latestFirst: readonly { data: { date: Day } }[], today:
   return [first < today ? first : today, last > today ? last : today];
 }
 
+/** Binary search for the first item that satisfies `predicate`, which all later items must too. */
+function findPartitionIndex<Item>(
+  items: readonly Item[],
+  predicate: (item: Item) => boolean,
+): number {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (predicate(items[middle] as Item)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** The items of `latestFirst` whose date is in `range`. */
+export function sliceRange<Item extends { data: { date: Day } }>(
+  latestFirst: readonly Item[],
+  range: Range,
+): Item[] {
+  return latestFirst.slice(
+    findPartitionIndex(latestFirst, ({ data }) => data.date.slice(0, range.length) <= range),
+    findPartitionIndex(latestFirst, ({ data }) => data.date < range),
+  );
+}
+
 /** The range of another unit around today or, from another year or month, around its end. */
 export function inUnit(range: Range, unit: RangeUnit, today: Day): Range {
   return (today.startsWith(range) ? today : `${range}-12`).slice(0, LENGTHS[unit]);

@@ -3,13 +3,9 @@ import type { Feeling } from '../feelings';
 import type { Formats } from '../formats';
 import { formatMoney } from '../money/writing';
 import { counted, fold } from '../text';
+import { createCountFigure, type Figure } from './figures';
 import { ALL_TIME, rangeName, type Range } from './range';
-import type { Spending, Summary } from './summary';
-
-export interface Figure {
-  value: string;
-  label: string;
-}
+import type { PlaceVisits, Spending, Summary } from './summary';
 
 export interface Recap {
   title: string;
@@ -22,8 +18,8 @@ export interface Recap {
 interface RecapOptions {
   range: Range;
   showAmounts: boolean;
-  /** Of everyone in the journal. They are blanked out of a place such as "Noor's flat". */
-  names: readonly string[];
+  /** People's names. They are redacted from a place such as "Noor's flat". */
+  namesById: ReadonlyMap<string, string>;
   formats: Formats;
   locale: string;
 }
@@ -32,32 +28,28 @@ const MOST_CURRENCIES = 3;
 const WORD = /[\p{L}\p{M}]+/gu;
 const BLANK = '•••';
 
-export function figureOf(count: number, one: string, many = `${one}s`): Figure {
-  return { value: count.toLocaleString('en'), label: count === 1 ? one : many };
-}
-
 /** Undefined for a range without dates. */
 export function recapOf(summary: Summary, options: RecapOptions): Recap | undefined {
   const { dates, people, places, goodDates, averageFeeling, spending } = summary;
-  const { range, showAmounts, names, formats, locale } = options;
+  const { range, showAmounts, namesById, formats, locale } = options;
   if (averageFeeling === undefined) return undefined;
   const [top] = places;
+  const figures = [createCountFigure(people, 'person', 'people')];
+  if (top) figures.push(createCountFigure(places.length, 'place'));
+  if (showAmounts) figures.push(spentFigure(spending, locale));
+  else if (goodDates > 0) figures.push(createCountFigure(goodDates, 'great date'));
   return {
     title: range === ALL_TIME ? 'My story so far' : `My ${rangeName(range, formats)}`,
-    dates: figureOf(dates, 'date'),
+    dates: createCountFigure(dates, 'date'),
     feeling: {
       face: Math.round(averageFeeling) as Feeling,
       value: `${averageFeeling.toFixed(1)} of 5`,
       label: 'average feeling',
     },
-    figures: [
-      figureOf(people, 'person', 'people'),
-      figureOf(places.length, 'place'),
-      showAmounts ? spentFigure(spending, locale) : figureOf(goodDates, 'great date'),
-    ],
+    figures,
     place: top
       ? {
-          value: withoutNames(top.name, names),
+          value: getPublicPlaceName(top, namesById),
           label: `Top place · ${counted(top.visits, 'visit')}`,
         }
       : { value: 'Still exploring', label: 'Top place' },
@@ -78,7 +70,16 @@ function spentFigure(spending: readonly Spending[], locale: string): Figure {
   return { value: totals.join(' +\u00a0') || 'Nothing', label: 'spent' };
 }
 
-function withoutNames(place: string, names: readonly string[]): string {
+function getPublicPlaceName(
+  { name, onlyPersonId }: PlaceVisits,
+  namesById: RecapOptions['namesById'],
+): string {
+  // The name of a permanently deleted person is unknown, so it can't be redacted from their place.
+  if (onlyPersonId && !namesById.has(onlyPersonId)) return 'A secret spot';
+  return redactNames(name, [...namesById.values()]);
+}
+
+function redactNames(place: string, names: readonly string[]): string {
   const nameWords = names.flatMap((name) =>
     // In "Jo from the gym", only "Jo" is a name.
     (name.match(WORD) ?? []).filter((word, index) => index === 0 || !/^\p{Ll}/u.test(word)),

@@ -1,15 +1,19 @@
 import { dividedUnits, fromUnits, toUnits, type Amount } from '../money/amounts';
 import type { DataOf } from '../records/kinds';
 import { compareText, fold } from '../text';
-import type { Range } from './range';
+import { sliceRange, type Range } from './range';
+
+type DateLog = DataOf<'dateLog'>;
 
 export interface Logged {
-  data: DataOf<'dateLog'>;
+  data: DateLog;
 }
 
 export interface PlaceVisits {
   name: string;
   visits: number;
+  /** Set if every visit was with the same person. */
+  onlyPersonId: string | undefined;
 }
 
 export interface Spending {
@@ -34,62 +38,73 @@ export interface Summary {
   spending: Spending[];
 }
 
-// Folding and parsing are most of the work, and a record's data never changes in place.
-const prepared = new WeakMap<object, { placeKey: string; units: bigint }>();
-
-function prepare(data: Logged['data']): { placeKey: string; units: bigint } {
-  const facts = { placeKey: fold(data.place), units: toUnits(data.spent) };
-  prepared.set(data, facts);
-  return facts;
-}
+const MIN_GOOD_FEELING = 4;
 
 export function summarise(latestFirst: readonly Logged[], range: Range): Summary {
-  const people = new Set<string>();
-  const places = new Map<string, PlaceVisits>();
-  const purses = new Map<string, { units: bigint; paidDates: number }>();
-  let dates = 0;
-  let goodDates = 0;
-  let feelings = 0;
-
-  for (const { data } of latestFirst) {
-    if (!data.date.startsWith(range)) continue;
-    const { placeKey, units } = prepared.get(data) ?? prepare(data);
-    dates += 1;
-    feelings += data.feeling;
-    if (data.feeling >= 4) goodDates += 1;
-    people.add(data.personId);
-    if (placeKey) {
-      const place = places.get(placeKey) ?? { name: data.place, visits: 0 };
-      place.visits += 1;
-      if (data.place !== place.name && care(data.place) > care(place.name)) place.name = data.place;
-      places.set(placeKey, place);
-    }
-    if (units > 0n) {
-      const purse = purses.get(data.currency) ?? { units: 0n, paidDates: 0 };
-      purse.units += units;
-      purse.paidDates += 1;
-      purses.set(data.currency, purse);
-    }
-  }
-
+  const dates = sliceRange(latestFirst, range).map(({ data }) => data);
+  const feelingSum = dates.reduce((sum, { feeling }) => sum + feeling, 0);
   return {
-    dates,
-    goodDates,
-    people: people.size,
-    averageFeeling: dates > 0 ? Math.round((10 * feelings) / dates) / 10 : undefined,
-    places: [...places.values()].sort((a, b) => b.visits - a.visits),
-    spending: Array.from(purses, ([currency, { units, paidDates }]) => ({
-      currency,
-      paidDates,
-      total: fromUnits(units, currency),
-      average: fromUnits(dividedUnits(units, paidDates, currency), currency),
-    })).sort((a, b) => b.paidDates - a.paidDates || compareText(a.currency, b.currency)),
+    dates: dates.length,
+    people: new Set(dates.map(({ personId }) => personId)).size,
+    goodDates: dates.filter(({ feeling }) => feeling >= MIN_GOOD_FEELING).length,
+    averageFeeling:
+      dates.length > 0 ? Math.round((10 * feelingSum) / dates.length) / 10 : undefined,
+    places: countVisits(dates),
+    spending: sumSpending(dates),
   };
 }
 
-/** Of one place's spellings, "Café Luna" is shown over "cafe luna" and "CAFE LUNA". */
-function care(spelling: string): number {
+function countVisits(latestFirst: readonly DateLog[]): PlaceVisits[] {
+  const placesByFoldedName = new Map<string, PlaceVisits>();
+  // `fold` is slow, so it runs once for each spelling and not once for each date.
+  const placesBySpelling = new Map<string, PlaceVisits>();
+
+  function addSpelling({ place: spelling, personId }: DateLog): PlaceVisits {
+    const foldedName = fold(spelling);
+    let place = placesByFoldedName.get(foldedName);
+    if (!place) {
+      place = { name: spelling, visits: 0, onlyPersonId: personId };
+      placesByFoldedName.set(foldedName, place);
+    } else if (scoreSpelling(spelling) > scoreSpelling(place.name)) {
+      place.name = spelling;
+    }
+    placesBySpelling.set(spelling, place);
+    return place;
+  }
+
+  for (const date of latestFirst) {
+    if (!date.place) continue;
+    const place = placesBySpelling.get(date.place) ?? addSpelling(date);
+    place.visits += 1;
+    if (place.onlyPersonId !== date.personId) place.onlyPersonId = undefined;
+  }
+  return [...placesByFoldedName.values()].sort((a, b) => b.visits - a.visits);
+}
+
+/** "Café Luna" scores higher than "cafe luna" and "CAFE LUNA". */
+function scoreSpelling(spelling: string): number {
   const hasAccents = spelling.normalize('NFD') !== spelling.normalize('NFC');
   const hasBothCases = spelling !== spelling.toLowerCase() && spelling !== spelling.toUpperCase();
   return Number(hasAccents) + Number(hasBothCases);
+}
+
+function sumSpending(dates: readonly DateLog[]): Spending[] {
+  const sumsByCurrency = new Map<string, { units: bigint; paidDates: number }>();
+  for (const { spent, currency } of dates) {
+    const units = toUnits(spent);
+    if (units === 0n) continue;
+    const sum = sumsByCurrency.get(currency);
+    if (sum) {
+      sum.units += units;
+      sum.paidDates += 1;
+    } else {
+      sumsByCurrency.set(currency, { units, paidDates: 1 });
+    }
+  }
+  return Array.from(sumsByCurrency, ([currency, { units, paidDates }]) => ({
+    currency,
+    paidDates,
+    total: fromUnits(units, currency),
+    average: fromUnits(dividedUnits(units, paidDates, currency), currency),
+  })).sort((a, b) => b.paidDates - a.paidDates || compareText(a.currency, b.currency));
 }

@@ -16,6 +16,10 @@ export default async function ({ open, stop }) {
   await stop(fresh, 'dates-empty');
   await fresh.tap('Add date', 'Save');
   await stop(fresh, 'date-editor-errors');
+  await fresh.tap('Back', 'People', 'Add person');
+  await fresh.fill({ 'Name or nickname': 'Robin' });
+  await fresh.tap('Save', 'Robin');
+  await stop(fresh, 'person-empty');
 
   const full = await open({ seed: { sample: true, mode: 'single' } });
   await stop(full, 'people');

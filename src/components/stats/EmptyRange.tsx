@@ -4,8 +4,13 @@ import { useApp } from '@/state/hooks';
 import { EmptyState } from '@/ui/EmptyState';
 import { addAction } from '../records/kindLooks';
 
-/** Stands for the figures of a range that has no dates. */
-export function QuietRange({ range }: { range: Range }): ReactNode {
+interface EmptyRangeProps {
+  range: Range;
+  onChange(range: Range): void;
+}
+
+/** The empty state of a range that has no dates. */
+export function EmptyRange({ range, onChange }: EmptyRangeProps): ReactNode {
   const { formats } = useApp();
   return range === ALL_TIME ? (
     <EmptyState
@@ -20,7 +25,8 @@ export function QuietRange({ range }: { range: Range }): ReactNode {
       icon="moon-outline"
       tone="sky"
       title={`A quiet ${unitOf(range)}`}
-      message={`No dates in ${rangeName(range, formats)}. Try another ${unitOf(range)}, or All time.`}
+      message={`No dates in ${rangeName(range, formats)}.`}
+      action={{ label: 'Show all time', onPress: () => onChange(ALL_TIME) }}
     />
   );
 }

@@ -1,0 +1,17 @@
+/** A formatted number and its caption. */
+export interface Figure {
+  value: string;
+  label: string;
+}
+
+export function createCountFigure(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): Figure {
+  return { value: count.toLocaleString('en'), label: count === 1 ? singular : plural };
+}
+
+export function createFeelingFigure(averageFeeling: number): Figure {
+  return { value: `${averageFeeling.toFixed(1)}/5`, label: 'feeling' };
+}

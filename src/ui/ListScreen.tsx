@@ -6,7 +6,7 @@ import { space } from '@/theme/tokens';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { Column } from './layout';
 import { LoadState } from './LoadState';
-import { Screen } from './Screen';
+import { ScreenBody } from './Screen';
 import { ScreenFrame, type FrameProps } from './ScreenFrame';
 import { Section } from './Section';
 
@@ -45,12 +45,15 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
   const isTruncated = items.length > FIRST_PAGE_LENGTH && expandedView !== view;
 
   if (items.length === 0) {
-    return trouble ? (
-      <Screen {...frame}>{trouble}</Screen>
-    ) : (
-      <Screen {...frame} action={undefined} centered>
-        <EmptyState action={frame.action} {...empty} />
-      </Screen>
+    // The root component is the same as below, so that an input in the toolbar stays mounted.
+    return (
+      <ScreenFrame {...frame} action={trouble ? frame.action : undefined}>
+        {(scroll) => (
+          <ScreenBody scroll={scroll} centered={!trouble}>
+            {trouble || <EmptyState action={frame.action} {...empty} />}
+          </ScreenBody>
+        )}
+      </ScreenFrame>
     );
   }
   return (

@@ -3,6 +3,7 @@ import path from 'node:path';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
 import { version } from './package.json';
 import { UNUSED_PERMISSIONS, withStorageOnOldPhonesOnly } from './plugins/androidPermissions';
+import { withAlignedWorkManager } from './plugins/withAlignedWorkManager';
 import { withAndroidAccentColor } from './plugins/withAndroidAccentColor';
 import { withDeviceTransfer, withRoomForRecords } from './plugins/withAndroidStorage';
 import { withoutPush } from './plugins/withoutPush';
@@ -28,7 +29,7 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
   const file = (name: string) => `./${path.relative(projectRoot, path.join(__dirname, name))}`;
   const asset = (name: string) => file(`assets/${name}.png`);
 
-  const config: ExpoConfig = {
+  let config: ExpoConfig = {
     name: 'Fondays',
     slug: 'fondays',
     scheme: 'fondays',
@@ -119,11 +120,13 @@ export default function appConfig({ projectRoot }: ConfigContext): ExpoConfig {
       ],
     ],
   };
-  const themedConfig = withAndroidAccentColor(config, {
+  config = withAlignedWorkManager(config);
+  config = withAndroidAccentColor(config, {
     light: lightTheme.tones.lilac.text,
     dark: darkTheme.tones.lilac.text,
   });
-  return withoutPush(
-    withStorageOnOldPhonesOnly(withDeviceTransfer(withRoomForRecords(themedConfig))),
-  );
+  config = withRoomForRecords(config);
+  config = withDeviceTransfer(config);
+  config = withStorageOnOldPhonesOnly(config);
+  return withoutPush(config);
 }

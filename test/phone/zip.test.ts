@@ -44,7 +44,8 @@ async function readArchive(archiveBytes) {
   return entries;
 }
 
-beforeEach(() => void jest.useRealTimers());
+// The stream polyfill needs real microtasks. A real cleanup timeout would keep Jest from exiting.
+beforeEach(() => void jest.useFakeTimers({ doNotFake: ['queueMicrotask'] }));
 
 test("an exported archive round-trips with a phone's globals", async () => {
   let archiveBytes;

@@ -12,10 +12,9 @@ const readOutput = (name) => readFileSync(path.join(outputDirectory, name));
 const getBundlePath = (platform) =>
   JSON.parse(readOutput('metadata.json')).fileMetadata[platform].bundle;
 
-function listProjectSources(platform) {
-  const { sources } = JSON.parse(readOutput(`${getBundlePath(platform)}.map`));
-  return sources.filter((source) => !source.includes('node_modules'));
-}
+const listSources = (platform) => JSON.parse(readOutput(`${getBundlePath(platform)}.map`)).sources;
+const listProjectSources = (platform) =>
+  listSources(platform).filter((source) => !source.includes('node_modules'));
 
 beforeAll(() => {
   const exportOptions = ['--source-maps', '--output-dir', outputDirectory];
@@ -39,6 +38,10 @@ describe.each(['ios', 'android'])('the %s bundle', (platform) => {
     expect(listProjectSources(platform)).toEqual(
       expect.arrayContaining(['/index.tsx', '/src/platform/phone.ts']),
     );
+  });
+
+  test('contains the stream polyfill that zip.js needs', () => {
+    expect(listSources(platform)).toContainEqual(expect.stringContaining('expo/virtual/streams'));
   });
 
   test('contains no dev, test, benchmark or server source', () => {

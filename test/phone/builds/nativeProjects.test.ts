@@ -148,6 +148,12 @@ describe('the Android project', () => {
     expect(strings).toMatch(/"ExpoLocalization_supportsRTL"[^>]*>false</);
   });
 
+  test("pins work-runtime-ktx to the widget library's WorkManager version", () => {
+    const libraryGradle = 'node_modules/react-native-android-widget/android/build.gradle';
+    const [version] = findCaptures(libraryGradle, /work-runtime:([\d.]+)/g);
+    expect(readText('android/app/build.gradle')).toContain(`work-runtime-ktx:${version}`);
+  });
+
   test('sets the accent colour of system dialogs', () => {
     expect(readText(`${ANDROID_RESOURCES}/values/styles.xml`)).toContain('@color/colorAccent');
     expect(readText(`${ANDROID_RESOURCES}/values/colors.xml`)).toContain('"colorAccent"');

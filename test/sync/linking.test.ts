@@ -168,4 +168,22 @@ onEachBackend('linking', (server) => {
     await eventually(() => expect(ben.journal().entitlement).toEqual(MONTHLY));
     expect(ben.link.sent('reportEntitlement')).toEqual([]);
   });
+
+  test("an earlier journal's invite code is not shown for a new journal", async () => {
+    const [ada] = await linkedPhones(server);
+    await ada.app.account.unlink();
+    await ada.startJournal().then(ada.sync);
+    const tablet = await signedInPhone(server, ada.status().email);
+    await tablet.app.account.invite();
+    await ada.sync();
+    expect(ada.status().sentInvite).toBeNull();
+  });
+
+  test('a replaced invite code is not shown when the reply with the new one is lost', async () => {
+    const ada = await ownerPhone();
+    await ada.app.account.invite();
+    ada.link.loseReply('invite');
+    await expect(ada.app.account.invite()).rejects.toMatchObject({ code: 'unreachable' });
+    expect(ada.status().sentInvite).toBeNull();
+  });
 });

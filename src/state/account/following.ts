@@ -35,6 +35,7 @@ async function follow(
   const { journals } = settings.getState();
   const [before, after] = [journals, merge(journals, couples, now)].map(openJournalOf);
   const closing = before?.id === after?.id ? undefined : before;
+  if (closing) await saved.update({ sentInvite: null });
 
   // The question is saved first, so that no kill leaves the journal set aside without it.
   if (closing && after && closing.linkState !== 'linked') {

@@ -70,6 +70,8 @@ export function linkActions(core: Core, connection: Connection): LinkActions {
       await runningEngine().syncNow();
       const { id, entitlement: reported } = openJournal();
       const entitlement = (await entitlementToReport(core, saved)) ?? reported;
+      // The request ends the previous invite even if its reply is lost.
+      await saved.update({ sentInvite: null });
       const sentInvite = await call((session) => session.invite(id, entitlement));
       await saved.update({ sentInvite });
       await engine()?.fetchNow().catch(ignore);

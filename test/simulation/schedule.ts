@@ -3,6 +3,7 @@ import { DAY_MS, MINUTE_MS } from '@/domain/days';
 import { Problem } from '@/domain/problem';
 import { launchPhone, link } from '../backend/phones';
 import { badNetwork } from './network';
+import { createReplyMonitor } from './replyMonitor';
 import { userActions } from './users';
 import { newWitness } from './witness';
 
@@ -51,6 +52,7 @@ export async function runSchedule(random, server, time) {
   const journalId = await setUp(phones);
   const network = badNetwork(random);
   const witness = newWitness(phones);
+  const replyMonitor = createReplyMonitor(journalId);
 
   async function relaunch(phone) {
     phone.app.close();
@@ -69,7 +71,7 @@ export async function runSchedule(random, server, time) {
       throw new Error('Killed');
     };
     phone.link.intercept('*', (send, args, name) =>
-      network.carry(() => witness.overhear(phone, name, args, send), name !== 'pull'),
+      network.carry(() => replyMonitor.monitorCall(phone, name, args, send), name !== 'pull'),
     );
     await relaunch(phone);
   }
@@ -98,6 +100,7 @@ export async function runSchedule(random, server, time) {
         await new Promise(setImmediate);
         network.loseHeldReplies();
         await witness.noteRestore();
+        replyMonitor.resetHistory();
         await restore();
       }
       await Promise.resolve(actions[random.pickWeightedKey(ODDS)](phone)).catch(ifTold);
@@ -110,6 +113,7 @@ export async function runSchedule(random, server, time) {
     }
     await network.heal();
     await time.settle(phones, witness.check);
+    await replyMonitor.assertInvariants(phones[0]);
   } finally {
     phones.forEach(({ app }) => app.close());
   }

@@ -9,12 +9,13 @@ const GAME_DAYS = ['2026-05-01', '2026-05-02', '2026-05-03'];
 /** What someone can do on a phone. Each goes through the calls that the screens make. */
 export function userActions({ random, witness, journalId }) {
   let saves = 0;
-  const anyRecord = () =>
+  // The person's id is the seat, so that record keys are unique across both personal journals.
+  const pickRecord = ({ seat }) =>
     random.nextInt(5) === 0
-      ? { journalId: PERSONAL, kind: 'person', id: IDS[0] }
+      ? { journalId: PERSONAL, kind: 'person', id: seat }
       : { journalId, kind: 'memory', id: random.pickItem(IDS) };
-  const anyDeleted = async (app) =>
-    random.pickItem(await listRecentlyDeleted(app, anyRecord().journalId));
+  const pickDeletedItem = async (phone) =>
+    random.pickItem(await listRecentlyDeleted(phone.app, pickRecord(phone).journalId));
 
   async function save(phone, ref, changes) {
     await phone.app.edits.save(
@@ -27,11 +28,11 @@ export function userActions({ random, witness, journalId }) {
 
   return {
     write(phone) {
-      const ref = anyRecord();
+      const ref = pickRecord(phone);
       return save(phone, ref, { [ref.kind === 'memory' ? 'note' : 'notes']: `note ${++saves}` });
     },
     async addPhoto(phone) {
-      const [ref, picture] = [anyRecord(), `picture ${++saves}`];
+      const [ref, picture] = [pickRecord(phone), `picture ${++saves}`];
       const id = await phone.app.photoLibrary.add(picture);
       witness.notePhoto(id, picture);
       const earlier = (await phone.dataOf(ref))?.photoIds ?? [];
@@ -42,9 +43,10 @@ export function userActions({ random, witness, journalId }) {
       const data = answerData(date, phone.seat, `${phone.seat} on ${date} (${++saves})`);
       return save(phone, { journalId, kind: 'gameAnswer', id: `${date}:${phone.seat}` }, data);
     },
-    remove: ({ app }) => app.edits.remove([anyRecord()]),
-    bringBack: ({ app }) => anyDeleted(app).then((item) => item && bringBack(app, item.ref)),
-    removeForGood: ({ app }) =>
-      anyDeleted(app).then((item) => item && removeForGood(app, [item.ref])),
+    remove: (phone) => phone.app.edits.remove([pickRecord(phone)]),
+    bringBack: (phone) =>
+      pickDeletedItem(phone).then((item) => item && bringBack(phone.app, item.ref)),
+    removeForGood: (phone) =>
+      pickDeletedItem(phone).then((item) => item && removeForGood(phone.app, [item.ref])),
   };
 }

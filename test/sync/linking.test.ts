@@ -129,6 +129,39 @@ onEachBackend('linking', (server) => {
     ]);
   });
 
+  test('a journal with no partner that another device closed and removed becomes a past one', async () => {
+    const ada = await ownerPhone();
+    const { journalId } = await ada.addMemory();
+    await ada.sync();
+    const tablet = await signedInPhone(server, ada.status().email);
+    tablet.setOnline(false);
+    await ada.app.account.unlink();
+    await ada.app.account.removePastJournal(journalId);
+    tablet.setOnline(true);
+    await tablet.sync();
+    expect(tablet.journal()).toBeUndefined();
+    expect(await tablet.titles(journalId)).toHaveLength(1);
+  });
+
+  test('a late pull reply from before a journal was pushed does not close it', async () => {
+    const ada = await signedInPhone(server);
+    const lastCursor = JSON.parse(ada.disk.values.get('account')).cursor;
+    const session = server.backend.session(ada.disk.secrets.get('session'));
+    const stalePage = await session.pull(lastCursor, 0);
+    const longPollResolvers = [];
+    ada.link.intercept('pull', (send, [, waitSeconds]) =>
+      waitSeconds === 0 ? send() : new Promise((resolve) => longPollResolvers.push(resolve)),
+    );
+    await ada.sync();
+    await eventually(() => expect(longPollResolvers).toHaveLength(1));
+    const journalId = await ada.startJournal();
+    await eventually(() => expect(ada.status()).toMatchObject({ phase: 'synced', waiting: 0 }));
+
+    longPollResolvers[0](stalePage);
+    await new Promise(setImmediate);
+    expect(ada.journal()?.id).toBe(journalId);
+  });
+
   test('a journal that is someone else’s on the server becomes a past one', async () => {
     const [ada, ben] = [await ownerPhone(), await signedInPhone(server)];
     await ada.sync();

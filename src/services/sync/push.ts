@@ -79,6 +79,8 @@ export async function push(
     // There is more to hear: the replaced version of an edit that lost, or what closed a journal.
     if (results.some(({ current, status }) => current || status === 'refused'))
       contact.fallBehind();
+    // A pull that is in flight may not list the journal that this batch created.
+    if (changes.some(({ kind }) => kind === 'couple')) contact.fallBehind();
     await host.records.update(answered, (local, { result }) => local && afterPush(local, result));
   });
   return 'again';

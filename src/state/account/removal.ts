@@ -1,5 +1,7 @@
+import type { CoupleJournal } from '@/domain/journals';
 import { photoIdsOf, type RecordRef } from '@/domain/records/record';
 import type { PullReply } from '@/domain/sync/protocol';
+import { isGameRecord } from '@/domain/sync/secrecy';
 import type { Core } from '../core';
 import type { Stored } from '../stored';
 import type { SavedAccount } from './saved';
@@ -29,6 +31,16 @@ export async function removeFromDevice(
   await photoLibrary.release(all.flatMap(photoIdsOf));
 }
 
+async function wasOnServer({ records }: Core, journal: CoupleJournal): Promise<boolean> {
+  if (journal.linkState === 'linked' || journal.linkState === 'unlinked') return true;
+  if (journal.closedAt) return false;
+  // A restore marks every record as pending, except some game records.
+  return (await records.all(journal.id)).some(
+    (record) =>
+      record.version !== null && !record.pending && !record.refusal && !isGameRecord(record),
+  );
+}
+
 /**
  * A past journal that the account no longer holds was removed on another of the user's devices, and
  * goes here too. In any doubt it stays as this device's own past journal: if the server may have
@@ -40,9 +52,12 @@ export async function followRemovals(
   { couples, restarted, serverTime }: PullReply,
 ): Promise<void> {
   const mayBeLost = restarted || saved.getState().cursor === null;
-  for (const { id, linkState, closedAt } of core.settings.getState().journals) {
-    const wasHeld = linkState === 'unlinked' || (linkState === 'linked' && !mayBeLost);
-    if (!wasHeld || couples.some((held) => held.id === id)) continue;
+  for (const journal of core.settings.getState().journals) {
+    const { id, linkState, closedAt } = journal;
+    if (couples.some((held) => held.id === id)) continue;
+    // The owner pushes an open journal again after a restore.
+    if (mayBeLost && linkState !== 'unlinked') continue;
+    if (!(await wasOnServer(core, journal))) continue;
     const { edits, photos } = await countUnsynced(core, id);
     if (mayBeLost || !closedAt || edits + photos > 0) {
       const ownCopy = { linkState: 'none', closedAt: closedAt ?? serverTime } as const;

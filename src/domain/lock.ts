@@ -1,49 +1,49 @@
-// Whoever holds the phone can set its clock, so these rules lean on a steady clock too. That one can't
-// be set, but it starts anew with each launch and may stand still while the phone sleeps.
+// Whoever holds the phone can change its wall clock, so these rules also use a monotonic clock. That
+// one can't be changed, but it restarts with each launch and may pause while the phone sleeps.
 import { DAY_MS, MINUTE_MS } from './days';
 
 export const PIN_DIGITS = { min: 4, max: 6 };
-export const LOCKS_AFTER_MS = MINUTE_MS;
+export const BACKGROUND_TIMEOUT_MS = MINUTE_MS;
 
 const TRIES_PER_ROUND = 5;
-const ROUNDS = 2;
-const WAIT_MS = 30_000;
+const ROUND_COUNT = 2;
+const LOCKOUT_MS = 30_000;
 const RESET_DELAY_MS = DAY_MS;
 const CLOCK_JITTER_MS = 2000;
 
-export interface Clocks {
+export interface ClockReading {
   wall: number;
-  steady: number;
+  monotonic: number;
 }
 
-/** A clock that was set back in between counts as a long time. */
-export function hasElapsed(limitMs: number, from: Clocks, to: Clocks): boolean {
-  const wall = to.wall - from.wall;
-  const steady = to.steady - from.steady;
-  return Math.max(wall, steady) >= limitMs || wall < steady - CLOCK_JITTER_MS;
+/** Also true if the wall clock was set back between the two readings. */
+export function hasElapsed(durationMs: number, from: ClockReading, to: ClockReading): boolean {
+  const wallMs = to.wall - from.wall;
+  const monotonicMs = to.monotonic - from.monotonic;
+  return Math.max(wallMs, monotonicMs) >= durationMs || wallMs < monotonicMs - CLOCK_JITTER_MS;
 }
 
-/** Two rounds of five tries, and from then on one at a time. */
-export function triesBeforeWait(wrongTries: number): number {
-  if (wrongTries >= ROUNDS * TRIES_PER_ROUND) return 1;
+/** Two rounds of five tries, then a lockout after every try. */
+export function countTriesBeforeLockout(wrongTries: number): number {
+  if (wrongTries >= ROUND_COUNT * TRIES_PER_ROUND) return 1;
   return TRIES_PER_ROUND - (wrongTries % TRIES_PER_ROUND);
 }
 
-/** Only the first wait counts the time that the app was closed, since the clock may be lying. */
-export function waitLeftMs(wrongTries: number, closedForMs = 0): number {
-  const served = wrongTries <= TRIES_PER_ROUND ? Math.max(0, closedForMs) : 0;
-  return Math.max(0, WAIT_MS - served);
+/** `wallElapsedMs` shortens only the first lockout, because the wall clock can be set forward. */
+export function getRemainingLockoutMs(wrongTries: number, wallElapsedMs: number): number {
+  const elapsedMs = wrongTries <= TRIES_PER_ROUND ? Math.max(0, wallElapsedMs) : 0;
+  return Math.max(0, LOCKOUT_MS - elapsedMs);
 }
 
-/** `void`: the clock has gone back past the request, so it has to be made again. */
-export type ResetStanding = 'none' | 'void' | 'waiting' | 'ready';
+/** `invalid`: the clock was set back past the request, which has to be made again. */
+export type PinResetStatus = 'none' | 'invalid' | 'waiting' | 'ready';
 
-export function resetReadyAt(askedAt: number): number {
-  return askedAt + RESET_DELAY_MS;
+export function getPinResetTime(requestedAt: number): number {
+  return requestedAt + RESET_DELAY_MS;
 }
 
-export function resetStanding(askedAt: number | null, now: number): ResetStanding {
-  if (askedAt === null) return 'none';
-  if (now < askedAt - MINUTE_MS) return 'void';
-  return now < resetReadyAt(askedAt) ? 'waiting' : 'ready';
+export function getPinResetStatus(requestedAt: number | null, now: number): PinResetStatus {
+  if (requestedAt === null) return 'none';
+  if (now < requestedAt - MINUTE_MS) return 'invalid';
+  return now < getPinResetTime(requestedAt) ? 'waiting' : 'ready';
 }

@@ -4,16 +4,16 @@ import * as z from 'zod';
 const ALPHABET = '0123456789ABCDEFGHJKMNPQRSTVWXYZ';
 export const RECOVERY_CODE_LENGTH = 24;
 
-export function recoveryCodeFrom(randomBytes: Uint8Array): string {
+export function encodeRecoveryCode(randomBytes: Uint8Array): string {
   return Array.from(randomBytes, (byte) => ALPHABET[byte % ALPHABET.length]).join('');
 }
 
-export function codeGroups(code: string): string[] {
+export function splitRecoveryCode(code: string): string[] {
   return code.match(/.{4}/g) ?? [];
 }
 
-function tidied(typed: string): string {
-  return typed
+function normaliseCode(input: string): string {
+  return input
     .normalize('NFKC')
     .toUpperCase()
     .replace(/[^0-9A-Z]/g, '')
@@ -23,5 +23,5 @@ function tidied(typed: string): string {
 
 export const recoveryCode = z
   .string()
-  .overwrite(tidied)
+  .overwrite(normaliseCode)
   .length(RECOVERY_CODE_LENGTH, `A recovery code has ${RECOVERY_CODE_LENGTH} letters and digits`);

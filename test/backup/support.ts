@@ -2,18 +2,32 @@ import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { renderPage } from '@/components/backup/page/renderPage';
 import { exportBackup } from '@/state/backup/export';
 import { openBackup, restoreBackup } from '@/state/backup/restore';
+import { memoryServer } from '../backend/memoryBackend';
+import { newPhone } from '../backend/phones';
 
 const onProgress = () => {};
 
-/** The bytes that the share sheet would get, and the number of photos that were left out. */
-export async function exportWithCount({ app }, { withVault = false, room = Infinity } = {}) {
-  const parts = [];
+export const createEmptyPhone = (overrides) => newPhone(memoryServer(), overrides);
+
+/** A couple journal with one memory, `beach`, which has one photo. */
+export async function createPhoneWithJournal() {
+  const phone = await createEmptyPhone();
+  await phone.startJournal();
+  const photoId = await phone.app.photoLibrary.add('beach');
+  const beach = await phone.addMemory({ title: 'Beach', photoIds: [photoId] });
+  return { phone, photoId, beach };
+}
+
+/** Returns the bytes that the share sheet would get, and the number of omitted photos. */
+export async function runExport({ app }, { withVault = false, freeBytes = Infinity } = {}) {
+  const chunks = [];
   async function append(bytes) {
-    if ((room -= bytes.length) < 0) throw new Error('The disk is full.');
-    parts.push(bytes.slice());
+    freeBytes -= bytes.length;
+    if (freeBytes < 0) throw new Error('The disk is full.');
+    chunks.push(bytes.slice());
   }
-  const shareFile = (name, type, write) => write(append);
-  const leftOut = await exportBackup(
+  const shareFile = (name, mimeType, write) => write(append);
+  const omittedCount = await exportBackup(
     { ...app, services: { ...app.services, documents: { shareFile } } },
     {
       withVault,
@@ -21,37 +35,38 @@ export async function exportWithCount({ app }, { withVault = false, room = Infin
       renderPage: (contents) => renderPage(contents, app.services.system.region),
     },
   );
-  return { zip: new Uint8Array(Buffer.concat(parts)), leftOut };
+  return { zip: new Uint8Array(Buffer.concat(chunks)), omittedCount };
 }
 
-export const exported = async (phone, options) => (await exportWithCount(phone, options)).zip;
+export const exportZip = async (phone, options) => (await runExport(phone, options)).zip;
 
-export async function restore({ app }, zip, { withVault = true } = {}) {
-  const file = { size: zip.length, read: async (at, length) => zip.slice(at, at + length) };
+export async function restoreZip({ app }, zip, { withVault = true } = {}) {
+  const file = {
+    size: zip.length,
+    read: async (offset, length) => zip.slice(offset, offset + length),
+  };
   return restoreBackup(app, await openBackup(app, file, onProgress), { withVault, onProgress });
 }
 
-export const contentsOf = (zip) => JSON.parse(strFromU8(unzipSync(zip)['fondays.json']));
+export const readZipText = (zip, path) => strFromU8(unzipSync(zip)[path]);
+export const readContents = (zip) => JSON.parse(readZipText(zip, 'fondays.json'));
 
-/** Unzips and zips again with another library. `change` gets the files by path. */
-export function rezipped(zip, change) {
+/** Unzips and zips again with another library. `transform` gets the files by path. */
+export function rezip(zip, transform) {
   const files = unzipSync(zip);
-  return zipSync(change(files) ?? files);
+  return zipSync(transform(files) ?? files);
 }
 
-export function withContents(zip, change) {
-  const contents = contentsOf(zip);
-  change(contents);
-  return rezipped(zip, (files) => ({
-    ...files,
-    'fondays.json': strToU8(JSON.stringify(contents)),
-  }));
+export function editContents(zip, mutate) {
+  const contents = readContents(zip);
+  mutate(contents);
+  return rezip(zip, (files) => ({ ...files, 'fondays.json': strToU8(JSON.stringify(contents)) }));
 }
 
-export const diskOf = ({ disk }) => structuredClone(disk);
+export const snapshotDisk = ({ disk }) => structuredClone(disk);
 
-/** Every record, without what only says how far it has synced. */
-export async function revisionsOn({ app }) {
+/** Every record by key, without its sync state. */
+export async function readRevisions({ app }) {
   const records = (await app.records.all()).filter(({ kind }) => kind !== 'photo');
   return Object.fromEntries(
     records.map(({ version, pending, restored, ...revision }) => [

@@ -19,18 +19,18 @@ const memory = (title, ...scenes) => ({
   data: { title, date: '2026-05-01', note: '</p><script>alert(2)</script>', authorId: 'owner' },
 });
 
-async function downloadedBy(phone, action) {
+async function downloadZip(phone, action) {
   const [download] = await Promise.all([phone.page.waitForEvent('download'), action()]);
   expect(download.suggestedFilename()).toMatch(/^Fondays-\d{4}-\d\d-\d\d\.zip$/);
   return download.path();
 }
 
-async function unzipped(zipPath, folder) {
+async function extractZip(zipPath, directory) {
   for (const [name, bytes] of Object.entries(unzipSync(await readFile(zipPath)))) {
-    await mkdir(path.dirname(path.join(folder, name)), { recursive: true });
-    await writeFile(path.join(folder, name), bytes);
+    await mkdir(path.dirname(path.join(directory, name)), { recursive: true });
+    await writeFile(path.join(directory, name), bytes);
   }
-  return folder;
+  return directory;
 }
 
 async function confirmDeletion(phone) {
@@ -38,16 +38,20 @@ async function confirmDeletion(phone) {
   await phone.tap('Delete all data');
 }
 
-function keptOn(phone) {
+function readPhoneStorage(phone) {
   return phone.page.evaluate(async () => {
     const { storage, secrets, files } = window.phone.services;
-    const held = await Promise.all(['session', 'lock', 'vaultKeys'].map(secrets.read));
+    const secretValues = await Promise.all(['session', 'lock', 'vaultKeys'].map(secrets.read));
     const values = await storage.read(await storage.keys());
-    return { text: values.join(), secrets: held.filter(Boolean), files: await files.names() };
+    return {
+      text: values.join(),
+      secrets: secretValues.filter(Boolean),
+      files: await files.names(),
+    };
   });
 }
 
-async function databaseText({ settings }) {
+async function dumpDatabase({ settings }) {
   const client = new Client(settings.DATABASE_URL);
   await client.connect();
   const everything = client.query(`select schema_to_xml('public', true, false, '') as text`);
@@ -62,12 +66,12 @@ test('with a lapsed subscription, export, delete all and restore give the same j
     path: '/settings/backup',
     controls: { purchase: expired(purchased('monthly')) },
   });
-  const recordsIn = async (zip) =>
+  const readRecords = async (zip) =>
     JSON.parse(Buffer.from(unzipSync(await readFile(zip))['fondays.json'])).records.sort((a, b) =>
       a.changeId.localeCompare(b.changeId),
     );
   const photos = await phone.files();
-  const zip = await downloadedBy(phone, () => phone.tap('Export'));
+  const zip = await downloadZip(phone, () => phone.tap('Export'));
 
   await phone.launch('/settings/delete');
   await phone.sees('A store subscription must be cancelled separately');
@@ -93,14 +97,14 @@ test('with a lapsed subscription, export, delete all and restore give the same j
   for (const [name, bytes] of photos) expect(bytes.equals(restored.get(name)), name).toBe(true);
 
   await phone.tap('Settings', 'Export and restore');
-  const again = await downloadedBy(phone, () => phone.tap(/^Export$/));
-  expect(await recordsIn(again)).toEqual(await recordsIn(zip));
+  const again = await downloadZip(phone, () => phone.tap(/^Export$/));
+  expect(await readRecords(again)).toEqual(await readRecords(zip));
   await phone.tap('Restore from a backup');
   await phone.pick('Choose a backup', zip);
   await phone.sees('Everything in this backup is already here');
 
-  const folder = await unzipped(zip, testInfo.outputPath('unzipped'));
-  await phone.page.goto(pathToFileURL(path.join(folder, 'index.html')).href);
+  const directory = await extractZip(zip, testInfo.outputPath('unzipped'));
+  await phone.page.goto(pathToFileURL(path.join(directory, 'index.html')).href);
   await phone.sees('Alex & Sam', 'The cabin with no signal', MARKUP, '<script>alert(2)</script>');
   await expect(phone.page.locator('script, [onerror]')).toHaveCount(0);
   await expect.poll(async () => (await phone.photosShown()).length).toBeGreaterThan(1);
@@ -114,18 +118,18 @@ test('vault photos come back behind a PIN, and leave only when asked for after t
   await phone.pick('Choose a backup', FIXTURE);
   await phone.tap('Restore');
   await choosePin(phone);
-  await phone.sees('7 records and 2 photos came back');
+  await phone.sees('7 entries and 2 photos came back');
 
   await phone.tap('Open your journal', 'Settings', 'Export and restore');
-  const vaultFilesAfter = async (action) =>
-    Object.keys(unzipSync(await readFile(await downloadedBy(phone, action)))).filter((name) =>
+  const listExportedVaultFiles = async (action) =>
+    Object.keys(unzipSync(await readFile(await downloadZip(phone, action)))).filter((name) =>
       name.startsWith('vault/'),
     );
-  expect(await vaultFilesAfter(() => phone.tap(/^Export$/))).toHaveLength(0);
+  expect(await listExportedVaultFiles(() => phone.tap(/^Export$/))).toHaveLength(0);
   await phone.tap('Include vault photos', 'Export');
   await phone.sees('Your vault is locked');
   await phone.tap('Back', 'Export');
-  expect(await vaultFilesAfter(() => enterPin(phone))).toHaveLength(2);
+  expect(await listExportedVaultFiles(() => enterPin(phone))).toHaveLength(2);
 });
 
 test("Delete all data leaves nothing of the user but the partner's read-only copy", async ({
@@ -136,24 +140,28 @@ test("Delete all data leaves nothing of the user but the partner's read-only cop
   const seed = { couple: COUPLE, profile: PROFILE, records: [memory('Ours', 'beach'), person] };
   const { owner, partner, ownerEmail } = await linkCouple(openPhone, cloud, { owner: { seed } });
   await Promise.all([synced(partner), turnLockOn(owner)]);
-  const photosOf = async (phone) => new Set((await keptOn(phone)).files.map((n) => n.slice(0, 36)));
-  const [sharedPhoto] = await photosOf(partner);
-  const privatePhoto = [...(await photosOf(owner))].find((id) => id !== sharedPhoto);
+  const listPhotoIds = async (phone) =>
+    new Set((await readPhoneStorage(phone)).files.map((n) => n.slice(0, 36)));
+  const [sharedPhoto] = await listPhotoIds(partner);
+  const privatePhoto = [...(await listPhotoIds(owner))].find((id) => id !== sharedPhoto);
   const traces = [ownerEmail, person.data.name, privatePhoto, sharedPhoto];
-  const tracesIn = (text) => traces.filter((trace) => text.includes(trace));
-  const media = async () => (await readdir(cloud.settings.MEDIA_DIR, { recursive: true })).join();
-  expect(tracesIn(await databaseText(cloud))).toEqual(traces);
-  expect(tracesIn(await media())).toEqual([privatePhoto, sharedPhoto]);
-  expect((await keptOn(owner)).secrets).toHaveLength(2);
+  const findTraces = (text) => traces.filter((trace) => text.includes(trace));
+  const listMediaFiles = async () =>
+    (await readdir(cloud.settings.MEDIA_DIR, { recursive: true })).join();
+  expect(findTraces(await dumpDatabase(cloud))).toEqual(traces);
+  expect(findTraces(await listMediaFiles())).toEqual([privatePhoto, sharedPhoto]);
+  expect((await readPhoneStorage(owner)).secrets).toHaveLength(2);
 
   await owner.tap('Settings', 'Delete all data');
   await owner.sees(ownerEmail, 'keeps a read-only copy');
   await confirmDeletion(owner);
   await owner.sees('A journal that lives on your phone');
 
-  expect(tracesIn(await databaseText(cloud))).toEqual([sharedPhoto]);
-  await expect(async () => expect(tracesIn(await media())).toEqual([sharedPhoto])).toPass();
-  const { text, ...rest } = await keptOn(owner);
+  expect(findTraces(await dumpDatabase(cloud))).toEqual([sharedPhoto]);
+  await expect(async () =>
+    expect(findTraces(await listMediaFiles())).toEqual([sharedPhoto]),
+  ).toPass();
+  const { text, ...rest } = await readPhoneStorage(owner);
   expect(rest).toEqual({ secrets: [], files: [] });
   expect(text + JSON.stringify(await owner.recorded('glance'))).not.toMatch(/alex|Ours|Wilh|2020/i);
 
@@ -173,10 +181,44 @@ test('offline, Delete all data says that only this phone can be wiped', async ({
   await phone.sees('only this phone can be wiped');
   await confirmDeletion(phone);
   await phone.tap('Cancel');
-  expect((await keptOn(phone)).text).toContain(email);
+  expect((await readPhoneStorage(phone)).text).toContain(email);
 
   await phone.tap('Delete all data', 'Wipe this phone');
   await phone.sees('A journal that lives on your phone');
-  expect((await keptOn(phone)).text).not.toContain(email);
-  expect(await databaseText(cloud)).toContain(email);
+  expect((await readPhoneStorage(phone)).text).not.toContain(email);
+  expect(await dumpDatabase(cloud)).toContain(email);
+});
+
+test('an export that was left running reaches the share sheet only after the PIN', async ({
+  openPhone,
+}) => {
+  const phone = await openPhone({ path: '/restore' });
+  await phone.pick('Choose a backup', FIXTURE);
+  await phone.tap('Restore');
+  await choosePin(phone);
+  await phone.tap('Open your journal', 'Settings', 'Export and restore');
+  await phone.tap('Include vault photos', 'Export');
+  const downloads = [];
+  phone.page.on('download', (download) => downloads.push(download));
+  // The user leaves the app while the first photo's checksum is computed.
+  await phone.page.evaluate(() => {
+    const { services, controls } = window.phone;
+    const { sha256 } = services.crypto;
+    services.crypto.sha256 = (bytes) => {
+      const isJpeg = bytes[0] === 0xff;
+      if (isJpeg) {
+        services.crypto.sha256 = sha256;
+        controls.setState({ presence: 'background' });
+        controls.setState({ presence: 'active' });
+      }
+      return sha256(bytes);
+    };
+  });
+  await enterPin(phone);
+
+  await enterPin(phone, '0000');
+  await phone.sees('Wrong PIN');
+  expect(downloads).toHaveLength(0);
+  await enterPin(phone);
+  await expect.poll(() => downloads).toHaveLength(1);
 });

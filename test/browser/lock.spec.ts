@@ -8,14 +8,14 @@ const memory = { title: 'Our secret beach', date: '2026-06-01', authorId: 'owner
 const seed = { couple: COUPLE, records: [{ kind: 'memory', id: 'beach', data: memory }] };
 const now = '2027-03-01T09:00:00Z';
 
-async function beAwayFor(phone, time) {
+async function backgroundApp(phone, time) {
   await phone.set({ presence: 'background' });
   await phone.page.clock.fastForward(time);
   await phone.set({ presence: 'active' });
 }
 
 /** Runs in the page. It notes if the text is ever in sight, however briefly. */
-function watchFor(text) {
+function watchForText(text) {
   window.wasDrawn = false;
   new MutationObserver(() => {
     window.wasDrawn ||= [...document.querySelectorAll('#root *')].some(
@@ -54,7 +54,7 @@ test('a link lands after the PIN, and nothing private is drawn before it', async
 }) => {
   const phone = await openPhone({ seed, now });
   await turnLockOn(phone);
-  await phone.page.addInitScript(watchFor, memory.title);
+  await phone.page.addInitScript(watchForText, memory.title);
   await phone.launch('/memory/beach');
   await expect(phone.page.getByText(memory.title).first()).toBeAttached();
   expect(await phone.page.locator('body').ariaSnapshot()).not.toContain(memory.title);
@@ -67,7 +67,7 @@ test('a link lands after the PIN, and nothing private is drawn before it', async
   await phone.set({ presence: 'inactive' });
   await phone.seesNo(memory.title);
   await phone.page.evaluate(() => (window.wasDrawn = false));
-  await beAwayFor(phone, '01:00');
+  await backgroundApp(phone, '01:00');
   await phone.sees('Fondays is locked');
   expect(await phone.page.evaluate(() => window.wasDrawn)).toBe(false);
 
@@ -84,7 +84,7 @@ test('a draft and its chosen photos survive 90 seconds in the picker', async ({ 
   await phone.fill({ Title: 'Picnic' });
   const choosing = phone.page.waitForEvent('filechooser');
   await phone.tap('Choose photos');
-  await beAwayFor(phone, '01:30');
+  await backgroundApp(phone, '01:30');
   await (await choosing).setFiles([await jpeg(), await jpeg()]);
   await enterPin(phone);
   await expect(phone.field('Title')).toHaveValue('Picnic');
@@ -98,6 +98,9 @@ test('biometrics, a new PIN and turning the lock off each ask for the PIN', asyn
   await phone.tap('App lock', ...'1357', 'Continue', ...'1358');
   await phone.sees("Those didn't match");
   await choosePin(phone);
+  await phone.sees('Change PIN');
+  await phone.launch('/settings/lock');
+  await enterPin(phone);
   await phone.tap('Face or fingerprint');
   await enterPin(phone);
   await phone.tap('Change PIN');
@@ -125,11 +128,23 @@ test('"Forgot PIN" allows a new one after 24 hours, and erases nothing', async (
   await turnLockOn(phone);
   await phone.launch();
   await phone.tap('Forgot PIN', 'Start the 24 hours');
-  await phone.sees('A new PIN can be chosen from 2 Mar 2027, 09:0');
+  await phone.sees('A new PIN can be chosen after 2 Mar 2027, 09:0');
 
   await phone.page.clock.fastForward('24:00:00');
   await phone.launch('/memories');
   await phone.tap('Choose a new PIN');
   await choosePin(phone, '9999');
   await phone.sees(memory.title);
+});
+
+test('a PIN that is reset from "Change PIN" is chosen only once', async ({ openPhone }) => {
+  const phone = await openPhone({ seed, now, path: '/settings/lock' });
+  await phone.tap('App lock');
+  await choosePin(phone);
+  await phone.tap('Change PIN', 'Forgot PIN', 'Start the 24 hours');
+  await phone.sees('A new PIN can be chosen');
+  await phone.page.clock.fastForward('24:01:00');
+  await phone.tap('Choose a new PIN');
+  await choosePin(phone, '9999');
+  await phone.sees('PIN changed');
 });

@@ -16,25 +16,28 @@ const memory = {
 const seed = { couple: COUPLE, records: [memory] };
 
 // Every JPEG that the app makes names this in its header.
-const sortOf = (bytes) =>
+const classifyFile = (bytes) =>
   hasSignature(bytes, SEALED_SIGNATURE) && !bytes.includes('JFIF\0') ? 'sealed' : 'readable';
-const sealed = (photos) => Array(2 * photos).fill('sealed');
-const readable = (photos) => Array(2 * photos).fill('readable');
-const onPhone = async (phone) => [...(await phone.files()).values()].map(sortOf);
-const photoIdsOn = async (phone) => [...(await phone.files()).keys()].map((n) => n.split('.')[0]);
+const sealedFiles = (photos) => Array(2 * photos).fill('sealed');
+const readableFiles = (photos) => Array(2 * photos).fill('readable');
+const classifyPhoneFiles = async (phone) => [...(await phone.files()).values()].map(classifyFile);
+const listPhotoIds = async (phone) => [...(await phone.files()).keys()].map((n) => n.split('.')[0]);
 // A file may go between being listed and being read.
-const comesToHold = (phone, sorts) =>
-  expect(async () => expect(await onPhone(phone)).toEqual(sorts)).toPass();
-const showsPhotos = (phone, count) => expect.poll(() => phone.photosShown()).toHaveLength(count);
+const expectPhoneFiles = (phone, expected) =>
+  expect(async () => expect(await classifyPhoneFiles(phone)).toEqual(expected)).toPass();
+const expectPhotoCount = (phone, count) =>
+  expect.poll(() => phone.photosShown()).toHaveLength(count);
 
 /** The server is shared with other tests, so only the files of these photos count. */
-async function onServer({ settings: { MEDIA_DIR } }, photoIds) {
+async function classifyServerFiles({ settings: { MEDIA_DIR } }, photoIds) {
   const names = await readdir(MEDIA_DIR, { recursive: true });
-  const ours = names.filter((name) => photoIds.includes(path.parse(name).name));
-  return Promise.all(ours.map((name) => readFile(path.join(MEDIA_DIR, name)).then(sortOf, String)));
+  const matching = names.filter((name) => photoIds.includes(path.parse(name).name));
+  return Promise.all(
+    matching.map((name) => readFile(path.join(MEDIA_DIR, name)).then(classifyFile, String)),
+  );
 }
 
-async function recapOf(phone) {
+async function downloadRecap(phone) {
   await phone.launch('/recap?range=2025-05');
   await drawn(phone, /1 date/);
   const [file] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share')]);
@@ -57,27 +60,27 @@ test('Acceptance 10: a photo moved to the vault is gone from Memories and from a
     seed: { ...withoutPhotos, couple: COUPLE, mode: 'couple', records },
     path: '/memories',
   });
-  await showsPhotos(phone, 1);
-  await phone.tap('The lake', 'Open photo 1', 'Move to vault', 'Move to vault');
+  await expectPhotoCount(phone, 1);
+  await phone.tap('The lake', 'Open photo 1', 'Move to vault', 'Move photo');
   await choosePin(phone);
   await phone.sees('Moved to your vault');
   await phone.tap('Back');
   await phone.sees('1 moment');
-  await showsPhotos(phone, 0);
+  await expectPhotoCount(phone, 0);
 
   await phone.tap('Settings', 'Single');
   await expect(phone.control('People')).toBeVisible();
   await phone.launch('/date/pier');
-  await phone.tap('Open photo 1', 'Move to vault', 'Move to vault');
+  await phone.tap('Open photo 1', 'Move to vault', 'Move photo');
   await phone.sees('Moved to your vault');
-  expect(await onPhone(phone)).toEqual(sealed(2));
-  const recap = await recapOf(phone);
-  expect(recap.equals(await recapOf(await openPhone({ seed: withoutPhotos })))).toBe(true);
+  expect(await classifyPhoneFiles(phone)).toEqual(sealedFiles(2));
+  const recap = await downloadRecap(phone);
+  expect(recap.equals(await downloadRecap(await openPhone({ seed: withoutPhotos })))).toBe(true);
 
   await phone.launch('/vault');
-  await showsPhotos(phone, 0);
+  await expectPhotoCount(phone, 0);
   await enterPin(phone);
-  await showsPhotos(phone, 2);
+  await expectPhotoCount(phone, 2);
 });
 
 test('a photo moves out to where it came from, or to a new memory, with no plan', async ({
@@ -85,10 +88,10 @@ test('a photo moves out to where it came from, or to a new memory, with no plan'
 }) => {
   const records = [{ ...memory, scenes: ['sunset', 'city'] }];
   const phone = await openPhone({ seed: { ...seed, records }, paid: false, path: '/memories' });
-  await phone.tap('The lake', 'Open photo 1', 'Move to vault', 'Move to vault');
+  await phone.tap('The lake', 'Open photo 1', 'Move to vault', 'Move photo');
   await choosePin(phone);
   await phone.sees('Moved to your vault');
-  await phone.tap('Move to vault', 'Move to vault', 'Back', 'Settings', 'Vault');
+  await phone.tap('Move to vault', 'Move photo', 'Back', 'Settings', 'Vault');
   await enterPin(phone);
   for (const destination of ['The lake', 'New memory']) {
     await phone.control('Open photo').first().click();
@@ -99,8 +102,8 @@ test('a photo moves out to where it came from, or to a new memory, with no plan'
   await phone.sees('Your vault is empty');
   await phone.tap('Back', 'Back');
   await phone.sees('2 moments');
-  await showsPhotos(phone, 2);
-  expect(await onPhone(phone)).toEqual(readable(2));
+  await expectPhotoCount(phone, 2);
+  expect(await classifyPhoneFiles(phone)).toEqual(readableFiles(2));
 });
 
 test('the vault outlasts the picker, closes on leaving it or the app, and deletes for good', async ({
@@ -118,14 +121,14 @@ test('the vault outlasts the picker, closes on leaving it or the app, and delete
   await phone.page.clock.fastForward('01:30');
   await phone.set({ presence: 'active' });
   await chooser.setFiles([await jpeg(), await jpeg()]);
-  await showsPhotos(phone, 2);
-  expect(await onPhone(phone)).toEqual(sealed(2));
+  await expectPhotoCount(phone, 2);
+  expect(await classifyPhoneFiles(phone)).toEqual(sealedFiles(2));
   expect(await phone.recorded('switcher')).toEqual({ covered: true });
 
   await phone.control('Open photo').first().click();
   await phone.tap('Delete photo');
   await phone.set({ presence: 'inactive' });
-  await showsPhotos(phone, 0);
+  await expectPhotoCount(phone, 0);
   await phone.set({ presence: 'background' });
   await phone.set({ presence: 'active' });
   await phone.sees('Your vault is locked');
@@ -133,8 +136,8 @@ test('the vault outlasts the picker, closes on leaving it or the app, and delete
   await expect(phone.page.locator('img')).toHaveCount(0);
   await enterPin(phone);
   await phone.tap('Delete for good', 'Close');
-  await showsPhotos(phone, 1);
-  await comesToHold(phone, sealed(1));
+  await expectPhotoCount(phone, 1);
+  await expectPhoneFiles(phone, sealedFiles(1));
 
   await phone.tap('Back');
   await expect.poll(() => phone.recorded('switcher')).toEqual({ covered: false });
@@ -146,19 +149,31 @@ test('the vault outlasts the picker, closes on leaving it or the app, and delete
   }
 });
 
+test('Back on the PIN check leaves the vault from any of its screens', async ({ openPhone }) => {
+  const phone = await openPhone({ seed: { couple: COUPLE }, path: '/settings' });
+  await phone.tap('Vault');
+  await choosePin(phone);
+  await phone.tap('How the vault is protected');
+  await phone.set({ presence: 'background' });
+  await phone.set({ presence: 'active' });
+  await phone.sees('Your vault is locked');
+  await phone.tap('Back');
+  await expect(phone.control('Delete all data')).toBeVisible();
+});
+
 test("a shared photo leaves the partner's phone and the server", async ({ openPhone, cloud }) => {
   const { owner, partner } = await linkCouple(openPhone, cloud, { owner: { seed } });
-  const plainIds = await photoIdsOn(owner);
-  await comesToHold(partner, readable(1));
-  expect(await onServer(cloud, plainIds)).toEqual(readable(1));
+  const plainIds = await listPhotoIds(owner);
+  await expectPhoneFiles(partner, readableFiles(1));
+  expect(await classifyServerFiles(cloud, plainIds)).toEqual(readableFiles(1));
 
   await partner.tap('Memories', 'The lake', 'Open photo 1', 'Move to vault');
   await partner.sees("It leaves Alex's journal too.");
-  await partner.tap('Move to vault');
+  await partner.tap('Move photo');
   await choosePin(partner);
-  await expect.poll(() => onServer(cloud, plainIds)).toEqual([]);
-  await comesToHold(owner, []);
-  await comesToHold(partner, sealed(1));
+  await expect.poll(() => classifyServerFiles(cloud, plainIds)).toEqual([]);
+  await expectPhoneFiles(owner, []);
+  await expectPhoneFiles(partner, sealedFiles(1));
 });
 
 test('two devices share a vault through the recovery code, and the server holds only ciphertext', async ({
@@ -175,8 +190,8 @@ test('two devices share a vault through the recovery code, and the server holds 
     await phone.tap('Back', 'Back');
     await synced(phone);
   }
-  const [firstIds, secondIds] = [await photoIdsOn(first), await photoIdsOn(second)];
-  expect(await onServer(cloud, [...firstIds, ...secondIds])).toEqual([]);
+  const [firstIds, secondIds] = [await listPhotoIds(first), await listPhotoIds(second)];
+  expect(await classifyServerFiles(cloud, [...firstIds, ...secondIds])).toEqual([]);
 
   await first.tap('Settings', 'Vault');
   await enterPin(first);
@@ -184,7 +199,7 @@ test('two devices share a vault through the recovery code, and the server holds 
   const code = await first.text(/\w{4}-\w{4}-\w{4}/).innerText();
   await expect(first.control('Sync my vault')).toBeDisabled();
   await first.tap("I've saved this code", 'Sync my vault');
-  await comesToHold(second, sealed(2));
+  await expectPhoneFiles(second, sealedFiles(2));
 
   await second.tap('Settings', 'Vault');
   await enterPin(second);
@@ -193,11 +208,13 @@ test('two devices share a vault through the recovery code, and the server holds 
   await second.sees("That code doesn't open this vault");
   await second.fill({ 'Recovery code': ` ${code.toLowerCase().replace(/\s|-/, ' ')} ` });
   await second.tap('Open vault');
-  await showsPhotos(second, 2);
-  await showsPhotos(first, 2);
+  await expectPhotoCount(second, 2);
+  await expectPhotoCount(first, 2);
 
-  await comesToHold(first, sealed(2));
-  await comesToHold(second, sealed(2));
+  await expectPhoneFiles(first, sealedFiles(2));
+  await expectPhoneFiles(second, sealedFiles(2));
   expect(await second.files()).toEqual(await first.files());
-  expect(await onServer(cloud, [...(await photoIdsOn(first)), ...secondIds])).toEqual(sealed(2));
+  expect(await classifyServerFiles(cloud, [...(await listPhotoIds(first)), ...secondIds])).toEqual(
+    sealedFiles(2),
+  );
 });

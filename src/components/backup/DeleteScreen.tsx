@@ -1,51 +1,20 @@
+import { router } from 'expo-router';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { openJournalOf } from '@/domain/journals';
 import { fold } from '@/domain/text';
-import { failedWith } from '@/services/backend/backend';
 import { useApp, useSetting } from '@/state/hooks';
 import { Button } from '@/ui/Button';
+import { Card } from '@/ui/Card';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
-import { useOverlays } from '@/ui/Overlays';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { TextField } from '@/ui/TextField';
 import { useAttempt } from '@/ui/useAttempt';
-import { openExport, openSignIn } from '../account/places';
+import { LOCAL_ONLY_MESSAGES, useDeleteAllData } from './useDeleteAllData';
 
-const WORD = 'DELETE';
-
-const ONLY_THIS_PHONE = {
-  offline: "Fondays can't reach the server, so only this phone can be wiped.",
-  signedOut: "You're signed out, so only this phone can be wiped.",
-};
-
-const signIn = { label: 'Sign in', onPress: openSignIn };
-
-function useDeleteAll(): () => Promise<void> {
-  const { account, eraseDevice } = useApp();
-  const { ask } = useOverlays();
-  return async () => {
-    try {
-      await account.deleteAccount();
-    } catch (error) {
-      if (!failedWith(error, 'unreachable', 'signed_out')) throw error;
-      const isSignedOut = error.code === 'signed_out';
-      const answer = await ask({
-        title: 'Wipe only this phone?',
-        message: `${ONLY_THIS_PHONE[isSignedOut ? 'signedOut' : 'offline']} Your account, its cloud copy and any partner link would stay until you sign in and delete them.`,
-        answers: [
-          ...(isSignedOut ? [{ value: 'signIn', label: signIn.label }] : []),
-          { value: 'wipe', label: 'Wipe this phone', variant: 'danger' },
-        ],
-      });
-      if (answer === 'signIn') signIn.onPress();
-      if (answer !== 'wipe') return;
-    }
-    await eraseDevice();
-  };
-}
+const CONFIRMATION_WORD = 'DELETE';
 
 export function DeleteScreen(): ReactNode {
   const { account, services } = useApp();
@@ -53,47 +22,30 @@ export function DeleteScreen(): ReactNode {
   const { email, phase, isSignedIn } = useStore(account.status);
   const isOnline = useSyncExternalStore(system.online.subscribe, system.online.getState);
   const journals = useSetting('journals');
-  const deleteAll = useDeleteAll();
+  const deleteAllData = useDeleteAllData();
   const { run, busy } = useAttempt();
-  const [typed, setTyped] = useState('');
+  const [confirmation, setConfirmation] = useState('');
   const hasAccount = email !== null && phase !== 'accountDeleted';
   const isLinked = openJournalOf(journals)?.linkState === 'linked';
   const wasLinked = journals.some(({ linkState }) => linkState === 'unlinked');
 
-  const footer = (
-    <>
-      <TextField
-        label={`Type ${WORD} to confirm`}
-        hint="A store subscription must be cancelled separately."
-        value={typed}
-        onChange={setTyped}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        autoComplete="off"
-      />
-      <Button
-        label="Delete all data"
-        icon="trash-outline"
-        variant="danger"
-        disabled={fold(typed) !== fold(WORD)}
-        busy={busy}
-        onPress={() => run(deleteAll)}
-      />
-    </>
-  );
   return (
-    <Screen title="Delete all data" gap="sm" footer={footer}>
-      {hasAccount && !isSignedIn && (
-        <Notice tone="cream" message={ONLY_THIS_PHONE.signedOut} action={signIn} />
+    <Screen title="Delete all data" gap="sm">
+      {hasAccount && !isSignedIn && !busy && (
+        <Notice
+          tone="cream"
+          message={LOCAL_ONLY_MESSAGES.signedOut}
+          action={{ label: 'Sign in', onPress: () => router.navigate('/sign-in') }}
+        />
       )}
       {isSignedIn && !isOnline && (
-        <Notice tone="cream" icon="cloud-offline-outline" message={ONLY_THIS_PHONE.offline} />
+        <Notice tone="cream" icon="cloud-offline-outline" message={LOCAL_ONLY_MESSAGES.offline} />
       )}
       <Section title="Gone for good">
         <ListGroup>
           <ListRow
-            title="Everything on this phone"
-            detail="Journals, photos, drafts, the vault, your PIN, reminders and widgets. This can't be undone."
+            title="Fondays on this phone"
+            detail="Journals, photos, drafts, the vault, your PIN, reminders, widgets and your plans' calendar events."
             icon="phone-portrait-outline"
             tone="blush"
           />
@@ -119,19 +71,40 @@ export function DeleteScreen(): ReactNode {
         <ListGroup>
           <ListRow
             title="Export a copy"
-            detail="Keep your journals in one ZIP"
+            detail="Keep your journals in one ZIP."
             icon="download-outline"
             tone="sage"
-            onPress={openExport}
+            onPress={() => router.navigate('/settings/backup')}
           />
           <ListRow
             title="Manage subscription"
-            detail="Cancel it in the store"
+            detail="A store subscription must be cancelled separately."
             icon="card-outline"
             tone="cream"
             onPress={() => run(() => system.openUrl(build.manageSubscriptionUrl))}
           />
         </ListGroup>
+      </Section>
+      <Section title="This can't be undone">
+        <Card padding="lg">
+          <TextField
+            label={`Type ${CONFIRMATION_WORD} to confirm`}
+            value={confirmation}
+            onChange={setConfirmation}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            autoComplete="off"
+            returnKeyType="done"
+          />
+          <Button
+            label="Delete all data"
+            icon="trash-outline"
+            variant="danger"
+            disabled={fold(confirmation) !== fold(CONFIRMATION_WORD)}
+            busy={busy}
+            onPress={() => run(deleteAllData)}
+          />
+        </Card>
       </Section>
     </Screen>
   );

@@ -1,132 +1,104 @@
 import { router } from 'expo-router';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { counted } from '@/domain/text';
-import { exportBackup, surveyExport, type ExportSummary } from '@/state/backup/export';
+import { exportBackup } from '@/state/backup/export';
 import { useApp } from '@/state/hooks';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Illustration } from '@/ui/Illustration';
 import { Column } from '@/ui/layout';
-import { ListGroup, ListRow, ToggleRow } from '@/ui/ListRow';
+import { ListGroup, ToggleRow } from '@/ui/ListRow';
 import { Notice } from '@/ui/Notice';
 import { useOverlays } from '@/ui/Overlays';
 import { Screen } from '@/ui/Screen';
-import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
-import { renderPage } from './page/renderPage';
+import { useIsShortScreen } from '@/ui/useIsShortScreen';
+import { VAULT_ICON } from '../lock/icons';
 import { BackupCounts } from './BackupCounts';
+import { renderPage } from './page/renderPage';
 import { TaskScreen } from './TaskScreen';
+import { useExportSummary } from './useExportSummary';
 import { useLongTask } from './useLongTask';
-import { useVaultCheck } from './useVaultCheck';
-
-const RECOUNT_AFTER_MS = 2000;
-
-/** Follows records and photos as they arrive. If it can't be read, the export says why. */
-function useExportSummary(): ExportSummary | undefined {
-  const app = useApp();
-  const [summary, setSummary] = useState<ExportSummary>();
-  useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    function count(): void {
-      timer = undefined;
-      surveyExport(app).then(setSummary, () => setSummary(undefined));
-    }
-    const countSoon = () => void (timer ??= setTimeout(count, RECOUNT_AFTER_MS));
-    const stops = [app.records.subscribe(countSoon), app.photos.subscribe(countSoon)];
-    count();
-    return () => [...stops, () => clearTimeout(timer)].forEach((stop) => stop());
-  }, [app]);
-  return summary;
-}
 
 export function ExportScreen(): ReactNode {
   const app = useApp();
   const { ask } = useOverlays();
   const summary = useExportSummary();
   const task = useLongTask();
-  const vault = useVaultCheck();
+  const isShortScreen = useIsShortScreen();
   const [withVault, setWithVault] = useState(false);
 
-  async function share(): Promise<void> {
-    const leftOut = await task.run('Packing your journal', (onProgress) =>
-      exportBackup(app, {
-        withVault,
-        onProgress,
-        renderPage: (contents) => renderPage(contents, app.services.system.region),
-      }),
+  async function runExport(): Promise<void> {
+    const omittedCount = await task.run(
+      { title: 'Packing your journal', needsVault: withVault },
+      (onProgress) =>
+        exportBackup(app, {
+          withVault,
+          onProgress,
+          renderPage: (contents) => renderPage(contents, app.services.system.region),
+        }),
     );
-    if (!leftOut) return;
-    void ask({
-      title: `Exported without ${counted(leftOut, 'photo')}`,
+    if (!omittedCount) return;
+    await ask({
+      title: `Exported without ${counted(omittedCount, 'photo')}`,
       message:
-        "A photo is left out if it hasn't reached this phone yet, or can't be opened here. Let cloud sync finish, then export again.",
+        "A photo is left out if it hasn't reached this phone yet, or can't be opened here. Keep your earlier backups, and export again once it shows.",
       answers: [],
       dismissLabel: 'OK',
     });
   }
 
-  if (task.progress) return vault.around(<TaskScreen {...task.progress} onStop={task.stop} />);
+  if (task.progress) return <TaskScreen {...task.progress} onStop={task.stop} />;
   const footer = (
     <>
       {task.failure && <Notice tone="danger" message={task.failure} />}
+      <Button label="Export" icon="share-outline" onPress={runExport} />
       <Button
-        label="Export"
-        icon="share-outline"
-        onPress={() => (withVault ? vault.behindGate(share) : share())}
+        label="Restore from a backup"
+        variant="quiet"
+        onPress={() => router.navigate('/restore')}
       />
     </>
   );
-  return vault.around(
+  return (
     <Screen title="Export and restore" footer={footer}>
       <Card hero gap="lg">
-        <Illustration icon="archive-outline" tone="lilac" />
+        {!isShortScreen && <Illustration icon="archive-outline" tone="lilac" />}
         <Column gap="xs">
           <Text role="heading" aria-level={2} variant="heading">
             Yours to keep
           </Text>
           <Text soft>
-            One ZIP with every journal and photo, and a page that shows them in any browser. It has
-            no password, so keep it somewhere safe.
+            One ZIP of your journals and photos, to read in any browser. It has no password, so keep
+            it safe.
           </Text>
         </Column>
-        <BackupCounts {...summary} />
+        <BackupCounts entryCount={summary?.entryCount} photoCount={summary?.photoCount} />
       </Card>
-      {summary?.absentPhotos ? (
+      {summary?.hasVaultPhotos && (
+        <ListGroup>
+          <ToggleRow
+            {...VAULT_ICON}
+            title="Include vault photos"
+            detail={withVault ? 'Anyone with the ZIP can see them' : 'They are left out'}
+            value={withVault}
+            onChange={setWithVault}
+          />
+        </ListGroup>
+      )}
+      {summary?.missingPhotoCount ? (
         <Notice
           tone="cream"
           icon="cloud-download-outline"
-          message={`${counted(summary.absentPhotos, "photo hasn't", "photos haven't")} reached this phone yet, and would be left out.`}
+          message={`${counted(summary.missingPhotoCount, "photo hasn't", "photos haven't")} reached this phone yet, and would be left out.`}
         />
       ) : null}
       {summary?.isDamaged && (
         <Notice
           tone="cream"
-          message="Some records on this phone can't be read, and would be left out. Keep your earlier backups."
+          message="Some entries on this phone can't be read, and would be left out. Keep your earlier backups."
         />
       )}
-      {summary?.vaultPhotos ? (
-        <ListGroup>
-          <ToggleRow
-            title="Include vault photos"
-            detail={`${counted(summary.vaultPhotos, 'photo')}, not encrypted in the ZIP`}
-            icon="key-outline"
-            tone="lilac"
-            value={withVault}
-            onChange={setWithVault}
-          />
-        </ListGroup>
-      ) : null}
-      <Section title="Restore">
-        <ListGroup>
-          <ListRow
-            title="Restore from a backup"
-            detail="Brings back what's missing"
-            icon="folder-open-outline"
-            tone="sage"
-            onPress={() => router.navigate('/restore')}
-          />
-        </ListGroup>
-      </Section>
-    </Screen>,
+    </Screen>
   );
 }

@@ -2,37 +2,33 @@ import type { ReactNode } from 'react';
 import type { Instant } from '@/domain/days';
 import { nameAt, otherSeat } from '@/domain/journals';
 import { counted } from '@/domain/text';
-import type { Destination, RestorePlan } from '@/state/backup/restorePlan';
+import type { RestoredJournal, RestorePlan } from '@/state/backup/restorePlan';
 import { useApp } from '@/state/hooks';
 import { Card } from '@/ui/Card';
 import { Column } from '@/ui/layout';
 import { ListGroup, ListRow, ToggleRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
+import { VAULT_ICON } from '../lock/icons';
 import { BackupCounts } from './BackupCounts';
 
-function audienceOf({ journal, couple, becomesPast }: Destination): string {
-  if (!journal) return 'Only you.';
+function describeAudience({ journal, couple, becomesPast }: RestoredJournal): string {
   const partner = couple ? nameAt(couple.names, otherSeat(journal.seat)) : 'your partner';
   if (becomesPast && journal.seat === 'partner') {
-    return `Only you. It stays a past journal unless you sign in to the account that is linked with ${partner}.`;
+    return `Only you. It is read-only until you sign in to the account that is linked with ${partner}.`;
   }
-  if (becomesPast) return 'Only you. It becomes a past journal, apart from your open one.';
+  if (becomesPast) return 'Only you. It becomes a past journal, and your open one stays as it is.';
   if (journal.closedAt) return 'Only you, under Past journals.';
   if (journal.linkState === 'linked') return `You and ${partner}.`;
   return `You, and ${partner} once you are signed in and linked.`;
 }
 
-function DestinationRow(destination: Destination): ReactNode {
-  const { journal, couple } = destination;
-  const detail = audienceOf(destination);
-  if (!journal) {
-    return <ListRow title="Your Single journal" detail={detail} icon="person-outline" tone="sky" />;
-  }
+function CoupleJournalRow(restored: RestoredJournal): ReactNode {
+  const { journal, couple } = restored;
   return (
     <ListRow
       title={couple?.names.join(' & ') ?? 'Couple journal'}
-      detail={detail}
+      detail={describeAudience(restored)}
       icon={journal.closedAt ? 'albums-outline' : 'heart-outline'}
       tone={journal.closedAt ? 'cream' : 'blush'}
     />
@@ -43,15 +39,15 @@ interface RestoreReviewProps {
   exportedAt: Instant;
   plan: RestorePlan;
   withVault: boolean;
-  onWithVault(withVault: boolean): void;
+  onWithVaultChange(withVault: boolean): void;
 }
 
-/** What a restore would bring back, and who would see it. */
+/** What a restore would add, and who would see it. */
 export function RestoreReview({
   exportedAt,
   plan,
   withVault,
-  onWithVault,
+  onWithVaultChange,
 }: RestoreReviewProps): ReactNode {
   const { formats } = useApp();
   return (
@@ -61,29 +57,36 @@ export function RestoreReview({
           <Text variant="overline" soft>
             {formats.moment(exportedAt)}
           </Text>
-          <Text role="heading" aria-level={2} variant="figure">
+          <Text role="heading" aria-level={2} variant="heading">
             Restore this backup?
           </Text>
-          <Text soft>
-            Missing and deleted records come back. Anything you have added or edited since stays as
-            it is.
-          </Text>
+          <Text soft>Missing and deleted entries come back. Your newer edits stay.</Text>
         </Column>
-        <BackupCounts {...plan.counts} />
+        <BackupCounts
+          entryCount={plan.entryCount}
+          photoCount={plan.photoCount + (withVault ? plan.vault.length : 0)}
+        />
       </Card>
       <Section title="Who will see it">
         <ListGroup>
-          {plan.destinations.map((destination) => (
-            <DestinationRow key={destination.id} {...destination} />
+          {plan.coupleJournals.map((restored) => (
+            <CoupleJournalRow key={restored.journal.id} {...restored} />
           ))}
+          {plan.hasPersonalJournal && (
+            <ListRow
+              title="Your Single journal"
+              detail="Only you."
+              icon="person-outline"
+              tone="sky"
+            />
+          )}
           {plan.vault.length > 0 && (
             <ToggleRow
+              {...VAULT_ICON}
               title={counted(plan.vault.length, 'vault photo')}
-              detail="Only you, behind your PIN."
-              icon="key-outline"
-              tone="lilac"
+              detail="Only you, with your PIN."
               value={withVault}
-              onChange={onWithVault}
+              onChange={onWithVaultChange}
             />
           )}
         </ListGroup>

@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { Archive } from '@/services/backup/archive';
 import type { PickedFile } from '@/services/device/documents';
 import { openBackup, restoreBackup } from '@/state/backup/restore';
-import { planRestore, type RestorePlan } from '@/state/backup/restorePlan';
+import { changesNothing, planRestore, type RestorePlan } from '@/state/backup/restorePlan';
 import { useApp } from '@/state/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -13,71 +13,74 @@ import { RestoreOutcome } from './RestoreOutcome';
 import { RestoreReview } from './RestoreReview';
 import { TaskScreen } from './TaskScreen';
 import { useLongTask } from './useLongTask';
-import { useVaultCheck } from './useVaultCheck';
 
 export function RestoreScreen(): ReactNode {
   const app = useApp();
   const picking = useAttempt();
   const task = useLongTask();
-  const vault = useVaultCheck();
   const [file, setFile] = useState<PickedFile>();
-  const [checked, setChecked] = useState<{ archive: Archive; plan: RestorePlan }>();
-  const [outcome, setOutcome] = useState<RestorePlan>();
-  const [wantsVault, setWantsVault] = useState(true);
+  const [verified, setVerified] = useState<{ archive: Archive; plan: RestorePlan }>();
+  const [withVault, setWithVault] = useState(true);
+  const [hasStarted, setHasStarted] = useState(false);
+  const [completedPlan, setCompletedPlan] = useState<RestorePlan>();
   useEffect(() => () => void file?.close(), [file]);
 
-  async function choose(): Promise<void> {
+  async function chooseFile(): Promise<void> {
     const picked = await app.services.documents.pickFile();
     if (!picked) return;
     setFile(picked);
-    await task.run('Checking the backup', async (onProgress) => {
+    setHasStarted(false);
+    await task.run({ title: 'Checking the backup', needsVault: false }, async (onProgress) => {
       const archive = await openBackup(app, picked, onProgress);
       const plan = await planRestore(app, archive.contents);
-      if (plan.changesNothing) setOutcome(plan);
-      else setChecked({ archive, plan });
+      if (changesNothing(plan)) setCompletedPlan(plan);
+      else setVerified({ archive, plan });
     });
   }
 
-  function confirm(archive: Archive, withVault: boolean): Promise<void> {
-    const restore = () =>
-      task.run('Restoring your journal', async (onProgress) => {
-        setOutcome(await restoreBackup(app, archive, { withVault, onProgress }));
-        app.services.system.haptic('success');
-      });
-    return withVault ? vault.behindGate(restore) : restore();
-  }
+  const runRestore = (archive: Archive, needsVault: boolean) =>
+    task.run({ title: 'Restoring your journal', needsVault }, async (onProgress) => {
+      setHasStarted(true);
+      setCompletedPlan(await restoreBackup(app, archive, { withVault: needsVault, onProgress }));
+      app.services.system.haptic('success');
+    });
 
-  if (task.progress) return vault.around(<TaskScreen {...task.progress} onStop={task.stop} />);
-  if (outcome) return <RestoreOutcome plan={outcome} />;
+  if (task.progress) return <TaskScreen {...task.progress} onStop={task.stop} />;
+  if (completedPlan) return <RestoreOutcome plan={completedPlan} />;
 
-  const failure = task.failure && <Notice tone="danger" message={task.failure} />;
-  if (checked) {
-    const { archive, plan } = checked;
+  const failureNotice = task.failure && <Notice tone="danger" message={task.failure} />;
+  if (verified) {
+    const { archive, plan } = verified;
+    const needsVault = withVault && plan.vault.length > 0;
     const footer = (
       <>
-        {failure}
+        {failureNotice}
+        {hasStarted && !task.failure && (
+          <Notice tone="cream" message="Stopped part-way. Restore again to finish." />
+        )}
         <Button
           label="Restore"
-          onPress={() => confirm(archive, wantsVault && plan.vault.length > 0)}
+          disabled={!plan.changesJournals && !needsVault}
+          onPress={() => runRestore(archive, needsVault)}
         />
       </>
     );
-    return vault.around(
-      <Screen title="Restore" footer={footer}>
+    return (
+      <Screen title="Restore" onBack={() => setVerified(undefined)} footer={footer}>
         <RestoreReview
           exportedAt={archive.contents.exportedAt}
           plan={plan}
-          withVault={wantsVault}
-          onWithVault={setWantsVault}
+          withVault={withVault}
+          onWithVaultChange={setWithVault}
         />
-      </Screen>,
+      </Screen>
     );
   }
 
   const footer = (
     <>
-      {failure}
-      <Button label="Choose a backup" busy={picking.busy} onPress={() => picking.run(choose)} />
+      {failureNotice}
+      <Button label="Choose a backup" busy={picking.busy} onPress={() => picking.run(chooseFile)} />
     </>
   );
   return (

@@ -3,15 +3,15 @@ import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ProgressBar } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
-import type { Progress } from './useLongTask';
+import { VaultGate } from '../vault/VaultGate';
+import type { TaskProgress } from './useLongTask';
 
-export function TaskScreen({
-  title,
-  done,
-  total,
-  onStop,
-}: Progress & { onStop(): void }): ReactNode {
-  return (
+interface TaskScreenProps extends TaskProgress {
+  onStop(): void;
+}
+
+export function TaskScreen({ title, needsVault, done, total, onStop }: TaskScreenProps): ReactNode {
+  const screen = (
     <Screen
       onBack={false}
       centered
@@ -26,4 +26,5 @@ export function TaskScreen({
       <ProgressBar label={title} done={done} total={total} />
     </Screen>
   );
+  return needsVault ? <VaultGate onBack={onStop}>{screen}</VaultGate> : screen;
 }

@@ -3,51 +3,67 @@ import { explain, Problem } from '@/domain/problem';
 import type { OnProgress } from '@/services/backup/archive';
 import { useApp } from '@/state/hooks';
 
-const DRAW_EVERY_MS = 100;
+const RENDER_INTERVAL_MS = 100;
 
-export interface Progress {
+interface TaskOptions {
   title: string;
+  /** The task runs only while the vault is open. `TaskScreen` shows the vault's check. */
+  needsVault: boolean;
+}
+
+export interface TaskProgress extends TaskOptions {
   done: number;
   total: number;
 }
 
-export interface LongTask {
+interface LongTask {
   /** Null while nothing runs. */
-  progress: Progress | null;
-  /** Why the last run failed. */
+  progress: TaskProgress | null;
+  /** The message of the last run's error. */
   failure: string | null;
-  /** Gives undefined if the work failed or was stopped, or if other work is under way. */
+  /** Returns undefined if `operation` failed or was stopped, or if another is running. */
   run<Result>(
-    title: string,
-    work: (onProgress: OnProgress) => Promise<Result>,
+    options: TaskOptions,
+    operation: (onProgress: OnProgress) => Promise<Result>,
   ): Promise<Result | undefined>;
   stop(): void;
 }
 
-/** Work that can take minutes. Leaving the screen stops it. */
+/**
+ * Runs an operation that can take minutes. Unmounting stops it. It pauses while the app is locked,
+ * because an export's share sheet would otherwise open above the lock screen.
+ */
 export function useLongTask(): LongTask {
-  const { system } = useApp().services;
-  const [progress, setProgress] = useState<Progress | null>(null);
+  const {
+    services: { system },
+    privacy,
+  } = useApp();
+  const [progress, setProgress] = useState<TaskProgress | null>(null);
   const [failure, setFailure] = useState<string | null>(null);
-  const running = useRef<AbortController>(null);
-  useEffect(() => () => running.current?.abort(), []);
+  const controller = useRef<AbortController>(null);
+  useEffect(() => () => controller.current?.abort(), []);
 
-  const run: LongTask['run'] = async (title, work) => {
-    if (running.current) return undefined;
-    const { signal } = (running.current = new AbortController());
-    let drawnAt = 0;
+  const run: LongTask['run'] = async (options, operation) => {
+    if (controller.current) return undefined;
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    let renderedAt = 0;
+
     async function onProgress(done: number, total: number): Promise<void> {
+      if (Math.abs(system.now() - renderedAt) >= RENDER_INTERVAL_MS) {
+        setProgress({ ...options, done, total });
+        // A phone's file calls can resolve without yielding to the event loop.
+        await new Promise((resolve) => setTimeout(resolve, 0));
+        renderedAt = system.now();
+      }
+      await privacy.waitUntilUnlocked({ needsVault: options.needsVault, signal });
       if (signal.aborted) throw new Problem('Stopped.');
-      if (Math.abs(system.now() - drawnAt) < DRAW_EVERY_MS) return;
-      setProgress({ title, done, total });
-      // A phone's file calls can finish without ever giving the screen a turn.
-      await new Promise((resume) => setTimeout(resume, 0));
-      drawnAt = system.now();
     }
+
     try {
       setFailure(null);
       await onProgress(0, 1);
-      return await work(onProgress);
+      return await operation(onProgress);
     } catch (error) {
       if (!signal.aborted) {
         system.haptic('error');
@@ -55,10 +71,10 @@ export function useLongTask(): LongTask {
       }
       return undefined;
     } finally {
-      running.current = null;
+      controller.current = null;
       setProgress(null);
     }
   };
 
-  return { progress, failure, run, stop: () => running.current?.abort() };
+  return { progress, failure, run, stop: () => controller.current?.abort() };
 }

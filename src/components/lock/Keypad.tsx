@@ -19,26 +19,26 @@ interface KeypadProps {
   compact: boolean;
 }
 
-const KEY_SIDE = { usual: 76, compact: 60 };
+const KEY_SIZE = { regular: 76, compact: 60 };
 
 export function Keypad({ onDigit, onErase, extraKey, disabled, compact }: KeypadProps): ReactNode {
   const styles = useStyles();
-  const side = compact ? KEY_SIDE.compact : KEY_SIDE.usual;
-  const shape = [styles.key, { width: side, height: side }];
+  const keySize = compact ? KEY_SIZE.compact : KEY_SIZE.regular;
+  const keyStyle = [styles.key, { width: keySize, height: keySize }];
 
-  const digitKey = (digit: string) => (
+  const renderDigitKey = (digit: string) => (
     <Touchable
       key={digit}
       aria-label={digit}
       disabled={disabled}
       onPress={() => onDigit(digit)}
-      style={[shape, styles.digit]}
+      style={[keyStyle, styles.digit]}
     >
       <Text variant="title">{digit}</Text>
     </Touchable>
   );
-  const iconKey = ({ label, icon, onPress }: IconKey) => (
-    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={shape}>
+  const renderIconKey = ({ label, icon, onPress }: IconKey) => (
+    <Touchable aria-label={label} disabled={disabled} onPress={onPress} style={keyStyle}>
       <Icon name={icon} size="large" />
     </Touchable>
   );
@@ -47,13 +47,13 @@ export function Keypad({ onDigit, onErase, extraKey, disabled, compact }: Keypad
     <Column gap={compact ? 'sm' : 'lg'} align="center">
       {['123', '456', '789'].map((digits) => (
         <Row key={digits} gap="xl">
-          {Array.from(digits, digitKey)}
+          {Array.from(digits, renderDigitKey)}
         </Row>
       ))}
       <Row gap="xl">
-        {extraKey ? iconKey(extraKey) : <View style={shape} />}
-        {digitKey('0')}
-        {iconKey({ label: 'Erase last digit', icon: 'backspace-outline', onPress: onErase })}
+        {extraKey ? renderIconKey(extraKey) : <View style={keyStyle} />}
+        {renderDigitKey('0')}
+        {renderIconKey({ label: 'Erase last digit', icon: 'backspace-outline', onPress: onErase })}
       </Row>
     </Column>
   );

@@ -1,50 +1,49 @@
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useState, type ReactNode } from 'react';
-import { BackHandler, Platform } from 'react-native';
-import { useApp } from '@/state/hooks';
+import type { ReactNode } from 'react';
+import { BackHandler } from 'react-native';
 import { useLockStatus } from '@/state/lock/hooks';
 import { useIsVaultOpen } from '@/state/vault/hooks';
-import { Button } from '@/ui/Button';
-import { EmptyState } from '@/ui/EmptyState';
 import { Illustration } from '@/ui/Illustration';
 import { Column } from '@/ui/layout';
 import { Overlays } from '@/ui/Overlays';
-import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
-import { Curtain } from './Curtain';
-import { LOCK_LOOK } from './Emblem';
+import { useHardwareBack } from '@/ui/useHardwareBack';
+import { LOCK_ICON } from './icons';
+import { LostPinScreen } from './LostPinScreen';
 import { PinCheck } from './PinCheck';
-import { PinSetup } from './PinSetup';
+import { ScreenCover } from './ScreenCover';
 
-/** The screens beneath stay mounted, so a link opened while locked is there after the PIN. */
+/** `children` stay mounted, so a link opened while locked is on screen after the PIN. */
 export function LockGate({ children }: { children: ReactNode }): ReactNode {
-  const { enabled, locked, isAway, wasLost } = useLockStatus();
-  const isCovered = (useIsVaultOpen() || enabled) && isAway;
-  const front =
-    (locked && <LockScreen />) || (isCovered && <AwayCover />) || (wasLost && <LostPin />);
+  const { enabled, locked, isAppActive, isPinLost } = useLockStatus();
+  const isVaultOpen = useIsVaultOpen();
+
+  function renderCover(): ReactNode {
+    if (locked) return <LockScreen />;
+    if (!isAppActive && (enabled || isVaultOpen)) return <AppSwitcherCover />;
+    return isPinLost ? <LostPinScreen /> : null;
+  }
+
+  const cover = renderCover();
   return (
-    <Curtain front={front} keepsKeyboard={!locked}>
+    <ScreenCover isCovered={cover !== null} cover={cover} keepsKeyboard={!locked && !isPinLost}>
       {children}
-    </Curtain>
+    </ScreenCover>
   );
 }
 
 function LockScreen(): ReactNode {
-  useEffect(() => {
-    if (Platform.OS !== 'android') return undefined;
-    const back = BackHandler.addEventListener('hardwareBackPress', () => {
-      BackHandler.exitApp();
-      return true;
-    });
-    return () => back.remove();
-  }, []);
+  useHardwareBack(() => {
+    BackHandler.exitApp();
+    return true;
+  });
 
   return (
     <Overlays>
-      {/* A photo viewer beneath has turned it white. */}
+      {/* A photo viewer under the lock sets it to light. */}
       <StatusBar style="auto" />
       <PinCheck
-        look={LOCK_LOOK}
+        featureIcon={LOCK_ICON}
         message="Fondays is locked."
         biometricPrompt="Unlock Fondays"
         onBack={false}
@@ -53,7 +52,7 @@ function LockScreen(): ReactNode {
   );
 }
 
-function AwayCover(): ReactNode {
+function AppSwitcherCover(): ReactNode {
   return (
     <Column role="main" fill justify="center">
       <Illustration icon="heart-outline" tone="blush" />
@@ -61,38 +60,5 @@ function AwayCover(): ReactNode {
         Fondays
       </Text>
     </Column>
-  );
-}
-
-function LostPin(): ReactNode {
-  const { lock } = useApp().privacy;
-  const [isChoosing, setIsChoosing] = useState(false);
-  // If this can't be stored, the next launch says it again.
-  const accept = () => lock.acceptLostPin().catch(() => undefined);
-
-  if (isChoosing) {
-    return (
-      <PinSetup
-        look={LOCK_LOOK}
-        title="Choose a new PIN"
-        options={{ enabled: true }}
-        onDone={accept}
-        onBack={() => setIsChoosing(false)}
-      />
-    );
-  }
-  return (
-    <Screen
-      onBack={false}
-      centered
-      footer={<Button label="Not now" variant="quiet" onPress={accept} />}
-    >
-      <EmptyState
-        {...LOCK_LOOK}
-        title="Your app lock is off"
-        message="Your PIN didn't come along when this phone was restored or set up. Your journal is all here."
-        action={{ label: 'Choose a new PIN', onPress: () => setIsChoosing(true) }}
-      />
-    </Screen>
   );
 }

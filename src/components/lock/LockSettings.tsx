@@ -1,18 +1,22 @@
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Problem } from '@/domain/problem';
 import { useApp } from '@/state/hooks';
-import { useHasBiometrics, useLockStatus } from '@/state/lock/hooks';
-import { EmptyState } from '@/ui/EmptyState';
+import { useHasBiometrics, useLockStatus, useOnBackground } from '@/state/lock/hooks';
+import { Illustration } from '@/ui/Illustration';
 import { ListGroup, ListRow, ToggleRow } from '@/ui/ListRow';
 import { useOverlays } from '@/ui/Overlays';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
-import { LOCK_LOOK } from './Emblem';
+import { LOCK_ICON } from './icons';
+import { PinChange } from './PinChange';
 import { PinCheck } from './PinCheck';
+import { PinResetNotice } from './PinResetNotice';
 import { PinSetup } from './PinSetup';
-import { ResetNotice } from './ResetNotice';
 
-type Step = { reason: string; onPass(): unknown } | 'firstPin' | 'newPin';
+type Step =
+  | { name: 'options' | 'firstPin' | 'currentPin' | 'newPin' }
+  | { name: 'confirmChange'; message: string; applyChange(): Promise<void> };
 
 export function LockSettings(): ReactNode {
   const { privacy, services } = useApp();
@@ -21,71 +25,85 @@ export function LockSettings(): ReactNode {
   const hasBiometrics = useHasBiometrics();
   const { toast } = useOverlays();
   const { run } = useAttempt();
-  const [step, setStep] = useState<Step>();
-  const leave = () => setStep(undefined);
+  const [step, setStep] = useState<Step>({ name: 'options' });
+  const [wasPinJustSet, setWasPinJustSet] = useState(false);
+  useOnBackground(() => setWasPinJustSet(false));
 
-  // A check that was passed must not wait around for whoever picks the phone up next.
-  useEffect(() => {
-    if (step !== 'newPin') return undefined;
-    return services.system.presence.subscribe((now) => now === 'background' && setStep(undefined));
-  }, [services, step]);
+  const showOptions = () => setStep({ name: 'options' });
+  const confirmWithPin = (message: string, applyChange: () => Promise<void>) =>
+    setStep({ name: 'confirmChange', message, applyChange });
 
-  const afterPin = (reason: string, work: () => Promise<void>) =>
-    setStep({ reason, onPass: () => run(work).then(leave) });
-
-  function switchLock(isWanted: boolean): void {
-    if (!isWanted) afterPin('To turn the lock off.', privacy.turnLockOff);
-    else if (pinLength)
-      afterPin("It's the same as your vault's.", () => lock.configure({ enabled: true }));
-    else setStep('firstPin');
+  function toggleLock(isOn: boolean): void {
+    if (!isOn) confirmWithPin('To turn the lock off.', privacy.turnLockOff);
+    else if (pinLength === null) setStep({ name: 'firstPin' });
+    else confirmWithPin("It's the same as your vault's.", () => lock.configure({ enabled: true }));
   }
 
-  function switchBiometrics(isWanted: boolean): unknown {
-    if (!isWanted) return run(() => lock.configure({ biometrics: false }));
-    return afterPin('To allow face or fingerprint.', async () => {
-      if (!(await services.ownerCheck.byBiometrics('Use this to unlock Fondays'))) {
-        throw new Problem("Your face or fingerprint wasn't recognised, so this stays off.");
-      }
-      await lock.configure({ biometrics: true });
-    });
+  async function setFirstPin(pin: string): Promise<void> {
+    await lock.setPin(pin, { enabled: true });
+    setWasPinJustSet(true);
+    showOptions();
   }
 
-  if (typeof step === 'object') {
-    return <PinCheck look={LOCK_LOOK} message={step.reason} onPass={step.onPass} onBack={leave} />;
+  async function enableBiometrics(): Promise<void> {
+    if (!(await services.ownerCheck.byBiometrics('Use this to unlock Fondays'))) {
+      throw new Problem("Your face or fingerprint wasn't recognised, so this stays off.");
+    }
+    await lock.configure({ biometrics: true });
   }
-  if (step) {
-    const isFirst = step === 'firstPin';
-    return (
-      <PinSetup
-        look={LOCK_LOOK}
-        title={isFirst ? 'Choose a PIN' : 'Choose a new PIN'}
-        options={{ enabled: enabled || isFirst }}
-        onBack={leave}
-        onDone={() => {
-          leave();
-          if (!isFirst) toast('PIN changed');
-        }}
-      />
-    );
+
+  function toggleBiometrics(isOn: boolean): void {
+    if (!isOn) void run(() => lock.configure({ biometrics: false }));
+    else if (wasPinJustSet) void run(enableBiometrics);
+    else confirmWithPin('To allow face or fingerprint.', enableBiometrics);
+  }
+
+  function finishPinChange(): void {
+    showOptions();
+    toast('PIN changed');
+  }
+
+  const pinScreen = { featureIcon: LOCK_ICON, onBack: showOptions };
+  switch (step.name) {
+    case 'firstPin':
+      return <PinSetup {...pinScreen} title="Choose a PIN" onSubmit={setFirstPin} />;
+    case 'confirmChange':
+      return (
+        <PinCheck
+          {...pinScreen}
+          message={step.message}
+          onPass={() => run(step.applyChange).then(showOptions)}
+        />
+      );
+    case 'currentPin':
+      return (
+        <PinCheck
+          {...pinScreen}
+          message="The one you use now."
+          onPass={() => setStep({ name: 'newPin' })}
+          onReset={finishPinChange}
+        />
+      );
+    case 'newPin':
+      return <PinChange {...pinScreen} onChanged={finishPinChange} />;
   }
   return (
-    <Screen title="App lock">
-      <ResetNotice />
-      <EmptyState
-        {...LOCK_LOOK}
-        title={enabled ? 'For your eyes only' : 'Keep it to yourself'}
-        message="The lock asks for your PIN when Fondays opens, and after a minute away."
-      />
+    <Screen title="App lock" gap="lg">
+      <PinResetNotice />
+      <Illustration {...LOCK_ICON} />
+      <Text soft centered>
+        Asks for your PIN when Fondays opens, and after a minute away.
+      </Text>
       <ListGroup>
-        <ToggleRow {...LOCK_LOOK} title="App lock" value={enabled} onChange={switchLock} />
+        <ToggleRow {...LOCK_ICON} title="App lock" value={enabled} onChange={toggleLock} />
         {pinLength !== null && (hasBiometrics || biometrics) && (
           <ToggleRow
             title="Face or fingerprint"
-            detail="Any that this phone knows"
+            detail="Any saved on this phone"
             icon="finger-print-outline"
             tone="sky"
             value={biometrics}
-            onChange={switchBiometrics}
+            onChange={toggleBiometrics}
           />
         )}
         {pinLength !== null && (
@@ -94,9 +112,7 @@ export function LockSettings(): ReactNode {
             detail="The vault uses it too"
             icon="keypad-outline"
             tone="lilac"
-            onPress={() =>
-              setStep({ reason: 'The one you use now.', onPass: () => setStep('newPin') })
-            }
+            onPress={() => setStep({ name: 'currentPin' })}
           />
         )}
       </ListGroup>

@@ -3,80 +3,88 @@ import { Problem } from '@/domain/problem';
 import { counted } from '@/domain/text';
 import { useApp } from '@/state/hooks';
 import { useHasBiometrics, useLockStatus } from '@/state/lock/hooks';
-import { Button } from '@/ui/Button';
 import { useAttempt } from '@/ui/useAttempt';
-import type { EmblemLook } from './Emblem';
+import { ForgotPinButton } from './ForgotPinButton';
+import type { FeatureIcon } from './icons';
 import type { IconKey } from './Keypad';
+import { PinChange } from './PinChange';
+import { PinResetNotice } from './PinResetNotice';
 import { PinScreen } from './PinScreen';
-import { PinSetup } from './PinSetup';
-import { ResetNotice } from './ResetNotice';
-import { useForgotPin } from './useForgotPin';
 
 interface PinCheckProps {
-  look: EmblemLook;
+  featureIcon: FeatureIcon;
   message: string;
-  /** What the system's prompt says. Without it, only the PIN passes. */
+  /** The text of the system's prompt. Without it, only the PIN passes. */
   biometricPrompt?: string;
   onPass?(): unknown;
+  /** Called after a forgotten PIN was replaced. Defaults to `onPass`. */
+  onReset?(): unknown;
   onBack: (() => unknown) | false;
 }
 
-/** Asks for the PIN, with the wait after wrong ones and the way out for a forgotten one. */
+/** Asks for the PIN, with the lockout after wrong tries and the reset of a forgotten one. */
 export function PinCheck(props: PinCheckProps): ReactNode {
-  const { look, message, biometricPrompt, onPass, onBack } = props;
+  const { featureIcon, message, biometricPrompt, onPass, onReset = onPass, onBack } = props;
   const { lock } = useApp().privacy;
-  const { pinLength, biometrics, secondsToWait, resetAskedAt, isAway } = useLockStatus();
+  const { pinLength, biometrics, lockoutSeconds, resetAskedAt, isAppActive } = useLockStatus();
   const { run } = useAttempt();
   const [isResetting, setIsResetting] = useState(false);
-  const forgotPin = useForgotPin(() => setIsResetting(true));
   const prompt = useHasBiometrics() && biometrics ? biometricPrompt : undefined;
-  const mustWait = secondsToWait > 0;
+  const isLockedOut = lockoutSeconds > 0;
 
-  const biometricKey: IconKey = {
-    label: 'Use face or fingerprint',
-    icon: 'finger-print-outline',
-    onPress: () => run(async () => prompt && (await lock.tryBiometrics(prompt)) && onPass?.()),
-  };
+  async function checkBiometrics(): Promise<void> {
+    if (prompt && (await lock.tryBiometrics(prompt))) await onPass?.();
+  }
 
-  // A face that passed at once would whisk away the notice that somebody asked for a new PIN.
-  const shouldPrompt = !!prompt && !isAway && resetAskedAt === null;
-  const hasPrompted = useRef(false);
-  const promptNow = useEffectEvent(biometricKey.onPress);
-  useEffect(() => {
-    if (!shouldPrompt || hasPrompted.current) return;
-    hasPrompted.current = true;
-    promptNow();
-  }, [shouldPrompt]);
-
-  async function check(pin: string): Promise<unknown> {
+  async function checkPin(pin: string): Promise<unknown> {
     if (await lock.tryPin(pin)) return onPass?.();
     const { triesLeft } = lock.status.getState();
     throw new Problem(`Wrong PIN. ${counted(triesLeft, 'try', 'tries')} before a wait.`);
   }
 
+  // During a reset request, an automatic prompt would unlock before the owner sees the notice.
+  const shouldPrompt = !!prompt && isAppActive && resetAskedAt === null;
+  const hasPrompted = useRef(false);
+  const showPrompt = useEffectEvent(() => run(checkBiometrics));
+  useEffect(() => {
+    if (!shouldPrompt || hasPrompted.current) return;
+    hasPrompted.current = true;
+    void showPrompt();
+  }, [shouldPrompt]);
+
+  function finishReset(): unknown {
+    setIsResetting(false);
+    return onReset?.();
+  }
+
   if (isResetting) {
-    const leave = () => setIsResetting(false);
     return (
-      <PinSetup
-        look={look}
-        title="Choose a new PIN"
-        onDone={() => run(async () => onPass?.()).then(leave)}
-        onBack={leave}
+      <PinChange
+        featureIcon={featureIcon}
+        onChanged={finishReset}
+        onBack={() => setIsResetting(false)}
       />
     );
   }
+  const biometricKey: IconKey = {
+    label: 'Use face or fingerprint',
+    icon: 'finger-print-outline',
+    onPress: () => run(checkBiometrics),
+  };
   return (
     <PinScreen
-      look={look}
-      title={mustWait ? 'Too many tries' : 'Enter your PIN'}
+      featureIcon={featureIcon}
+      title={isLockedOut ? 'Too many tries' : 'Enter your PIN'}
       message={message}
       length={pinLength ?? undefined}
-      onPin={check}
+      onSubmit={checkPin}
       onBack={onBack}
-      blocker={mustWait ? `Try again in ${counted(secondsToWait, 'second')}.` : undefined}
+      disabledReason={
+        isLockedOut ? `Try again in ${counted(lockoutSeconds, 'second')}.` : undefined
+      }
       extraKey={prompt ? biometricKey : undefined}
-      notice={resetAskedAt !== null && <ResetNotice />}
-      footer={<Button variant="quiet" {...forgotPin} />}
+      notice={resetAskedAt !== null && <PinResetNotice />}
+      footer={<ForgotPinButton onResetAllowed={() => setIsResetting(true)} />}
     />
   );
 }

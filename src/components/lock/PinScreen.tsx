@@ -1,110 +1,149 @@
-import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 import { PIN_DIGITS } from '@/domain/lock';
 import { explain } from '@/domain/problem';
 import { counted } from '@/domain/text';
 import { useApp } from '@/state/hooks';
 import { radius } from '@/theme/tokens';
-import { themedStyles } from '@/theme/useTheme';
+import { themedStyles, useTheme } from '@/theme/useTheme';
 import { Button } from '@/ui/Button';
+import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Screen } from '@/ui/Screen';
 import type { FrameProps } from '@/ui/ScreenFrame';
 import { Text } from '@/ui/Text';
-import { Emblem, type EmblemLook } from './Emblem';
+import { useAnnouncement } from '@/ui/useAnnouncement';
+import { useIsShortScreen } from '@/ui/useIsShortScreen';
+import type { FeatureIcon } from './icons';
 import { Keypad, type IconKey } from './Keypad';
 
 interface PinScreenProps extends Pick<FrameProps, 'onBack' | 'footer'> {
-  look: EmblemLook;
+  featureIcon: FeatureIcon;
   title: string;
   message: string;
-  /** The PIN is sent at this many digits. Without it, a Continue button sends it. */
+  /** The PIN is submitted at this many digits. Without it, a Continue button submits. */
   length?: number | undefined;
-  /** To turn the PIN down, reject with a `Problem`, which is shown in place of the message. */
-  onPin(pin: string): unknown;
-  /** Takes the keypad out of use, and says why. */
-  blocker?: string | undefined;
+  /** To refuse the PIN, reject with a `Problem`, which is shown in place of `message`. */
+  onSubmit(pin: string): unknown;
+  /** Disables the keypad, and is shown in place of `message`. */
+  disabledReason?: string | undefined;
   extraKey?: IconKey | undefined;
-  /** In place of the emblem. */
+  /** Shown in place of `featureIcon`. */
   notice?: ReactNode;
 }
 
-const ROOMY_HEIGHT = 780;
-
 export function PinScreen(props: PinScreenProps): ReactNode {
-  const { look, title, message, length, onPin, blocker, extraKey, notice, ...frame } = props;
+  const {
+    featureIcon,
+    title,
+    message,
+    length,
+    onSubmit,
+    disabledReason,
+    extraKey,
+    notice,
+    ...frame
+  } = props;
   const styles = useStyles();
   const { system } = useApp().services;
-  const compact = useWindowDimensions().height < ROOMY_HEIGHT;
+  const isShortScreen = useIsShortScreen();
   const [digits, setDigits] = useState('');
-  const [isSending, setIsSending] = useState(false);
-  const [refusal, setRefusal] = useState<string>();
-  if (blocker && refusal) setRefusal(undefined);
-  const complaint = blocker ?? refusal;
+  const [isSubmitting, setIsSubmitting] = useState(false);
+  const [submitError, setSubmitError] = useState<string>();
+  if (disabledReason && submitError) setSubmitError(undefined);
+  const error = disabledReason ?? submitError;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(refusal ?? title), [refusal, title]);
+  useAnnouncement(submitError ?? title);
 
-  async function send(pin: string): Promise<void> {
-    setIsSending(true);
-    setRefusal(undefined);
+  async function submitPin(pin: string): Promise<void> {
+    setIsSubmitting(true);
+    setSubmitError(undefined);
     try {
-      await onPin(pin);
-    } catch (error) {
+      await onSubmit(pin);
+    } catch (cause) {
       system.haptic('error');
-      setRefusal(explain(error));
+      setSubmitError(explain(cause));
     }
     setDigits('');
-    setIsSending(false);
+    setIsSubmitting(false);
   }
 
   function addDigit(digit: string): void {
     const pin = digits + digit;
-    if (isSending || pin.length > PIN_DIGITS.max) return;
+    if (isSubmitting || pin.length > PIN_DIGITS.max) return;
     system.haptic('selection');
     setDigits(pin);
-    if (pin.length === length) void send(pin);
+    if (pin.length === length) void submitPin(pin);
   }
 
   const continueButton = (
     <Button
       label="Continue"
-      disabled={digits.length < (length ?? PIN_DIGITS.min) || isSending}
-      onPress={() => send(digits)}
+      disabled={digits.length < (length ?? PIN_DIGITS.min) || isSubmitting}
+      onPress={() => submitPin(digits)}
     />
   );
   return (
-    <Screen footer={continueButton} {...frame} centered gap={compact ? 'lg' : 'xxl'}>
+    <Screen footer={continueButton} {...frame} centered gap={isShortScreen ? 'xl' : 'xxl'}>
       {notice}
       <Column align="center" gap="lg">
-        {!compact && !notice && <Emblem {...look} />}
+        {!isShortScreen && !notice && <IconBadge {...featureIcon} />}
         <Column gap="xs">
           <Text role="heading" variant="figure" centered>
             {title}
           </Text>
-          <Text soft tone={complaint ? 'danger' : undefined} centered>
-            {complaint ?? message}
+          <Text soft tone={error ? 'danger' : undefined} centered>
+            {error ?? message}
           </Text>
         </Column>
-        <Row accessible role="img" aria-label={`${counted(digits.length, 'digit')} typed`} gap="lg">
-          {Array.from({ length: length ?? Math.max(PIN_DIGITS.min, digits.length) }, (_, place) => (
-            <View key={place} style={[styles.dot, place < digits.length && styles.filled]} />
-          ))}
-        </Row>
+        <PinDots
+          filledCount={digits.length}
+          dotCount={length ?? Math.max(PIN_DIGITS.min, digits.length)}
+        />
       </Column>
-      <View style={isSending && styles.deaf}>
+      <View style={isSubmitting && styles.nonInteractive}>
         <Keypad
           onDigit={addDigit}
           onErase={() => setDigits(digits.slice(0, -1))}
           extraKey={extraKey}
-          disabled={!!blocker}
-          compact={compact}
+          disabled={!!disabledReason}
+          compact={isShortScreen}
         />
       </View>
     </Screen>
   );
 }
 
+function IconBadge({ icon, tone }: FeatureIcon): ReactNode {
+  return (
+    <View style={[useStyles().badge, { backgroundColor: useTheme().tones[tone].fill }]}>
+      <Icon name={icon} size="large" tone={tone} />
+    </View>
+  );
+}
+
+function PinDots({ filledCount, dotCount }: { filledCount: number; dotCount: number }): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row accessible role="img" aria-label={`${counted(filledCount, 'digit')} typed`} gap="lg">
+      {Array.from({ length: dotCount }, (_, index) => (
+        <View key={index} style={[styles.dot, index < filledCount && styles.filledDot]} />
+      ))}
+    </Row>
+  );
+}
+
 const useStyles = themedStyles((theme) => ({
+  badge: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.photo,
+    borderWidth: 3,
+    borderColor: theme.floating,
+    boxShadow: theme.shadow.card,
+  },
   dot: {
     width: 14,
     height: 14,
@@ -112,6 +151,6 @@ const useStyles = themedStyles((theme) => ({
     borderWidth: 1.5,
     borderColor: theme.softText,
   },
-  filled: { backgroundColor: theme.action, borderColor: theme.action },
-  deaf: { pointerEvents: 'none' },
+  filledDot: { backgroundColor: theme.action, borderColor: theme.action },
+  nonInteractive: { pointerEvents: 'none' },
 }));

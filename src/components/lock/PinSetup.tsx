@@ -2,42 +2,40 @@ import { useState, type ReactNode } from 'react';
 import { PIN_DIGITS } from '@/domain/lock';
 import { Problem } from '@/domain/problem';
 import { useApp } from '@/state/hooks';
-import type { LockOptions } from '@/state/lock/lock';
-import type { EmblemLook } from './Emblem';
+import type { FeatureIcon } from './icons';
 import { PinScreen } from './PinScreen';
 
 interface PinSetupProps {
-  look: EmblemLook;
+  featureIcon: FeatureIcon;
   title: string;
   notice?: ReactNode;
-  /** Saved along with the PIN. */
-  options?: Partial<LockOptions>;
-  onDone(): unknown;
+  onSubmit(pin: string): Promise<unknown>;
   onBack(): unknown;
 }
 
-/** Asks for a new PIN twice, and saves it. */
-export function PinSetup({ title, options, onDone, ...screen }: PinSetupProps): ReactNode {
-  const { privacy, services } = useApp();
-  const [chosen, setChosen] = useState<string>();
+/** Asks for a new PIN twice, and calls `onSubmit` if both entries match. */
+export function PinSetup({ title, onSubmit, ...screen }: PinSetupProps): ReactNode {
+  const { system } = useApp().services;
+  const [firstEntry, setFirstEntry] = useState<string>();
 
-  async function confirm(pin: string): Promise<void> {
-    if (pin !== chosen) {
-      setChosen(undefined);
+  async function confirmPin(pin: string): Promise<void> {
+    if (pin !== firstEntry) {
+      setFirstEntry(undefined);
       throw new Problem("Those didn't match. Start again.");
     }
-    await privacy.lock.setPin(pin, options);
-    services.system.haptic('success');
-    onDone();
+    await onSubmit(pin);
+    system.haptic('success');
   }
 
   return (
     <PinScreen
       {...screen}
-      title={chosen ? 'Enter it again' : title}
-      message={chosen ? 'Just to be sure.' : `Use ${PIN_DIGITS.min} to ${PIN_DIGITS.max} digits.`}
-      length={chosen?.length}
-      onPin={chosen ? confirm : setChosen}
+      title={firstEntry ? 'Enter it again' : title}
+      message={
+        firstEntry ? 'Just to be sure.' : `Use ${PIN_DIGITS.min} to ${PIN_DIGITS.max} digits.`
+      }
+      length={firstEntry?.length}
+      onSubmit={firstEntry ? confirmPin : setFirstEntry}
     />
   );
 }

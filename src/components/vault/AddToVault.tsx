@@ -10,38 +10,38 @@ import { Screen } from '@/ui/Screen';
 import { CreationGate } from '../paywall/CreationGate';
 import { usePhotoIntake } from '../photos/usePhotoImport';
 
-const PHOTOS_AT_A_TIME = 100;
+const MAX_PHOTOS_PER_PICK = 100;
 
 export function AddToVault(): ReactNode {
   return (
     <CreationGate area="vault">
-      <Sources />
+      <SourcePicker />
     </CreationGate>
   );
 }
 
-function Sources(): ReactNode {
+function SourcePicker(): ReactNode {
   const { vault } = useApp().privacy;
-  const [total, setTotal] = useState(0);
-  const [sealed, setSealed] = useState(0);
+  const [pickedCount, setPickedCount] = useState(0);
+  const [importedCount, setImportedCount] = useState(0);
   const [succeeded, setSucceeded] = useState(false);
-  const { pick, busy } = usePhotoIntake(PHOTOS_AT_A_TIME, {
+  const { pick, busy } = usePhotoIntake(MAX_PHOTOS_PER_PICK, {
     async pick(source, limit) {
       const uris = await vault.pick(source, limit);
-      setTotal(Math.min(uris.length, limit));
+      setPickedCount(Math.min(uris.length, limit));
       return uris;
     },
-    keep: (uri) => vault.importPicture(uri).then(() => setSealed((count) => count + 1)),
+    keep: (uri) => vault.importPicture(uri).then(() => setImportedCount((count) => count + 1)),
   });
 
-  async function addFrom(source: PhotoSource): Promise<void> {
+  async function importPhotos(source: PhotoSource): Promise<void> {
     setSucceeded(false);
-    setTotal(0);
-    setSealed(0);
+    setPickedCount(0);
+    setImportedCount(0);
     setSucceeded(await pick(source));
   }
 
-  const isDone = useIsFocused() && succeeded && total > 0;
+  const isDone = useIsFocused() && succeeded && pickedCount > 0;
   useEffect(() => {
     if (isDone) goBack();
   }, [isDone]);
@@ -56,14 +56,14 @@ function Sources(): ReactNode {
             label="Choose photos"
             icon="images-outline"
             busy={busy}
-            onPress={() => addFrom('photos')}
+            onPress={() => importPhotos('photos')}
           />
           <Button
             label="Take a photo"
             icon="camera-outline"
             variant="secondary"
             disabled={busy}
-            onPress={() => addFrom('camera')}
+            onPress={() => importPhotos('camera')}
           />
         </>
       }
@@ -71,10 +71,12 @@ function Sources(): ReactNode {
       <EmptyState
         icon="images-outline"
         tone="lilac"
-        title={total > 0 ? `Sealed ${sealed} of ${total}` : 'Sealed as they come in'}
-        message="A photo you take here goes only to the vault. One you choose stays in your library too, until you delete it there."
+        title={pickedCount > 0 ? `Added ${importedCount} of ${pickedCount}` : 'For your eyes only'}
+        message="A photo you take goes only to the vault. One you choose also stays in your photo library, so you may want to delete it there."
       />
-      {total > 0 && <ProgressBar label="Sealing photos" done={sealed} total={total} />}
+      {pickedCount > 0 && (
+        <ProgressBar label="Adding photos" done={importedCount} total={pickedCount} />
+      )}
     </Screen>
   );
 }

@@ -1,11 +1,12 @@
 import { Redirect } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { PERSONAL } from '@/domain/journals';
+import { useApp } from '@/state/hooks';
 import { useLockStatus } from '@/state/lock/hooks';
 import { useEntries } from '@/state/recordHooks';
 import { goBack } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
-import { VAULT_LOOK } from '../lock/Emblem';
+import { VAULT_ICON } from '../lock/icons';
 import { PinSetup } from '../lock/PinSetup';
 
 interface FirstVaultPinProps {
@@ -14,18 +15,20 @@ interface FirstVaultPinProps {
 }
 
 export function FirstVaultPin({ onDone = goBack, onBack = goBack }: FirstVaultPinProps): ReactNode {
-  const [hadPin] = useState(useLockStatus().pinLength !== null);
-  const notice = useEntries(PERSONAL, 'vaultPhoto').entries.length > 0 && (
-    <Notice message="Your earlier PIN isn't on this phone, so it needs one of its own." />
-  );
-  // A link to this screen must be no way to replace a PIN.
-  if (hadPin) return <Redirect href="/vault" />;
+  const { lock } = useApp().privacy;
+  const [hadPinOnMount] = useState(useLockStatus().pinLength !== null);
+  const hasPhotos = useEntries(PERSONAL, 'vaultPhoto').entries.length > 0;
+  if (hadPinOnMount) return <Redirect href="/vault" />;
   return (
     <PinSetup
-      look={VAULT_LOOK}
+      featureIcon={VAULT_ICON}
       title="Choose a vault PIN"
-      notice={notice}
-      onDone={onDone}
+      notice={
+        hasPhotos && (
+          <Notice message="Each phone has its own PIN. You can choose the same one again." />
+        )
+      }
+      onSubmit={(pin) => lock.setPin(pin).then(onDone)}
       onBack={onBack}
     />
   );

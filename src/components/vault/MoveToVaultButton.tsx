@@ -1,53 +1,57 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
 import { useApp } from '@/state/hooks';
-import { useShownJournal } from '@/state/journalHooks';
 import { useLockStatus } from '@/state/lock/hooks';
 import { useVault } from '@/state/vault/hooks';
+import { getPhotoSharing } from '@/state/vault/photoSharing';
 import { Button } from '@/ui/Button';
 import { useOverlays } from '@/ui/Overlays';
 import { useAttempt } from '@/ui/useAttempt';
-import { usePartnerIn } from './usePartnerIn';
 
 export function MoveToVaultButton(props: { photoId: string; journalId: string }): ReactNode {
   const { photoId, journalId } = props;
-  const { vault } = useApp().privacy;
+  const app = useApp();
   const hasPin = useLockStatus().pinLength !== null;
-  const partner = usePartnerIn(journalId);
-  const shown = useShownJournal();
-  const isPast = shown?.id === journalId && shown.linkState === 'unlinked';
   const { isSyncOn, isCodeSaved } = useVault();
   const { ask, toast } = useOverlays();
   const { run, busy } = useAttempt();
-  const waitingForPin = useRef<string>(undefined);
+  /** The photo to move once the user returns from choosing a first PIN. */
+  const pendingPhotoId = useRef<string>(undefined);
 
-  const move = (id: string) =>
-    run(() => vault.moveIn(id, journalId).then(() => toast('Moved to your vault')));
+  async function movePhoto(id: string): Promise<void> {
+    await app.privacy.vault.moveIn(id, journalId);
+    toast('Moved to your vault');
+  }
 
   const isFocused = useIsFocused();
-  const onReturn = useEffectEvent(() => {
-    if (waitingForPin.current && hasPin) void move(waitingForPin.current);
-    waitingForPin.current = undefined;
+  const movePendingPhoto = useEffectEvent(() => {
+    const id = pendingPhotoId.current;
+    pendingPhotoId.current = undefined;
+    if (id && hasPin) void run(() => movePhoto(id));
   });
   useEffect(() => {
-    if (isFocused) onReturn();
+    if (isFocused) movePendingPhoto();
   }, [isFocused]);
 
-  async function confirm(): Promise<void> {
+  async function confirmMove(): Promise<void> {
+    const { partnerName, isInUnlinkedJournal } = await getPhotoSharing(app, photoId);
     const consequences = [
-      'It goes from everywhere else in your journal, and opens only with your PIN.',
-      partner && `It leaves ${partner}'s journal too.`,
-      isPast && "The other person's copy of a past journal doesn't change.",
-      isSyncOn && !isCodeSaved && 'It stays on this phone until your vault has its recovery code.',
+      'It leaves your journal, and opens only with your PIN.',
+      partnerName && `It leaves ${partnerName}'s journal too.`,
+      isInUnlinkedJournal &&
+        "The other person's copy of a past journal keeps it, on their phone and in the cloud.",
+      isSyncOn &&
+        !isCodeSaved &&
+        'This phone will hold the only copy until your vault has its recovery code.',
     ];
-    const isSure = await ask({
-      title: 'Move this photo to your vault?',
+    const isConfirmed = await ask({
+      title: 'Move to your vault?',
       message: consequences.filter(Boolean).join(' '),
-      answers: [{ value: true, label: 'Move to vault', variant: 'primary' }],
+      answers: [{ value: true, label: 'Move photo', variant: 'primary' }],
     });
-    if (!isSure) return;
-    if (hasPin) return void move(photoId);
-    waitingForPin.current = photoId;
+    if (!isConfirmed) return;
+    if (hasPin) return movePhoto(photoId);
+    pendingPhotoId.current = photoId;
     router.navigate('/vault-pin');
   }
 
@@ -57,8 +61,8 @@ export function MoveToVaultButton(props: { photoId: string; journalId: string })
       label="Move to vault"
       icon="lock-closed-outline"
       variant="onPhoto"
-      busy={busy}
-      onPress={confirm}
+      disabled={busy}
+      onPress={() => run(confirmMove)}
     />
   );
 }

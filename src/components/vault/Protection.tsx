@@ -4,23 +4,23 @@ import { useVault } from '@/state/vault/hooks';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { VAULT_LOOK } from '../lock/Emblem';
+import { VAULT_ICON } from '../lock/icons';
 
 export function Protection(): ReactNode {
-  const { isCodeSaved, wantsCode, isSyncOn } = useVault();
+  const { isCodeSaved, needsCode, isSyncOn } = useVault();
   return (
     <Screen overline="Vault" title="How it's protected" gap="sm">
       <Section title="Encryption">
         <ListGroup>
           <ListRow
             title="Your vault is end-to-end encrypted"
-            detail="Its photos are sealed on this phone, with a key that only your devices hold. Not even Fondays can open them."
+            detail="Only your devices hold its key. Not even Fondays can open these photos."
             icon="shield-checkmark-outline"
             tone="sage"
           />
           <ListRow
-            title="The rest of your journal is not"
-            detail="With cloud sync on, your other entries and photos are stored in a form that our server can read."
+            title="Your other entries are not"
+            detail="With cloud sync on, they and their photos are stored in a form that our server can read."
             icon="book-outline"
             tone="cream"
           />
@@ -37,17 +37,17 @@ export function Protection(): ReactNode {
               onPress={() => router.navigate('/settings/sync')}
             />
           )}
-          {wantsCode && (
+          {needsCode && (
             <ListRow
-              {...VAULT_LOOK}
+              {...VAULT_ICON}
               title="Enter your recovery code"
               detail="It opens the photos from your other devices"
               onPress={() => router.navigate('/vault/enter-code')}
             />
           )}
-          {(isCodeSaved || (isSyncOn && !wantsCode)) && (
+          {(isCodeSaved || (isSyncOn && !needsCode)) && (
             <ListRow
-              {...VAULT_LOOK}
+              {...VAULT_ICON}
               title={isCodeSaved ? 'Show recovery code' : 'Save a recovery code'}
               detail={
                 isCodeSaved ? 'A new device asks for it once' : 'Nothing is uploaded until you do'
@@ -55,6 +55,17 @@ export function Protection(): ReactNode {
               onPress={() => router.navigate('/vault/recovery-code')}
             />
           )}
+        </ListGroup>
+      </Section>
+      <Section title="On this phone">
+        <ListGroup>
+          <ListRow
+            title="PIN, face or fingerprint"
+            detail="Shared with the app lock"
+            icon="keypad-outline"
+            tone="blush"
+            onPress={() => router.navigate('/settings/lock')}
+          />
         </ListGroup>
       </Section>
     </Screen>

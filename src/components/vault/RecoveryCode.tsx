@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { codeGroups } from '@/domain/recoveryCode';
+import { splitRecoveryCode } from '@/domain/recoveryCode';
 import { useApp } from '@/state/hooks';
 import { useVault } from '@/state/vault/hooks';
 import { space, typeScale } from '@/theme/tokens';
@@ -17,29 +17,29 @@ import { useAttempt } from '@/ui/useAttempt';
 
 export function RecoveryCode(): ReactNode {
   const { privacy, services } = useApp();
-  const { isCodeSaved } = useVault();
+  const { isCodeSaved, isSyncOn } = useVault();
   const { toast } = useOverlays();
   const { run, busy } = useAttempt();
   const [groups, setGroups] = useState<string[]>();
-  const [isKept, setIsKept] = useState(false);
+  const [isConfirmed, setIsConfirmed] = useState(false);
 
-  const load = useEffectEvent(() =>
-    run(async () => setGroups(codeGroups((await privacy.vault.keys.current()).code))),
+  const loadCode = useEffectEvent(() =>
+    run(async () => setGroups(splitRecoveryCode((await privacy.vault.keys.current()).code))),
   );
-  useEffect(() => void load(), []);
+  useEffect(() => void loadCode(), []);
 
-  async function confirm(): Promise<void> {
+  async function enableVaultSync(): Promise<void> {
     await privacy.vault.keys.confirmCodeSaved();
-    toast('Your vault now syncs');
+    toast(isSyncOn ? 'Your vault now syncs' : 'Your vault will sync once cloud sync is on');
     router.dismissTo('/vault');
   }
 
   const confirmButton = (
     <Button
       label="Sync my vault"
-      disabled={!isKept || !groups}
-      busy={busy && isKept}
-      onPress={() => run(confirm)}
+      disabled={!isConfirmed || !groups}
+      busy={busy && isConfirmed}
+      onPress={() => run(enableVaultSync)}
     />
   );
   return (
@@ -71,7 +71,7 @@ export function RecoveryCode(): ReactNode {
       />
       {!isCodeSaved && (
         <ListGroup>
-          <ToggleRow title="I've saved this code" value={isKept} onChange={setIsKept} />
+          <ToggleRow title="I've saved this code" value={isConfirmed} onChange={setIsConfirmed} />
         </ListGroup>
       )}
     </Screen>

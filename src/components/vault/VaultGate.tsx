@@ -4,49 +4,60 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { useApp } from '@/state/hooks';
 import { useLockStatus } from '@/state/lock/hooks';
 import { useIsVaultOpen } from '@/state/vault/hooks';
-import { goBack } from '@/ui/navigation';
-import { Curtain } from '../lock/Curtain';
-import { VAULT_LOOK } from '../lock/Emblem';
+import { VAULT_ICON } from '../lock/icons';
 import { PinCheck } from '../lock/PinCheck';
+import { ScreenCover } from '../lock/ScreenCover';
 import { FirstVaultPin } from './FirstVaultPin';
 
 interface VaultGateProps {
-  onBack?: () => unknown;
+  onBack(): unknown;
   children: ReactNode;
 }
 
 /**
- * A whole screen, which mounts its children once the user has passed the vault's check. Leaving the
+ * A whole screen, which mounts `children` once the user has passed the vault's check. Leaving the
  * screen or the app hides them until the next check, and they keep their state.
  */
-export function VaultGate({ onBack = goBack, children }: VaultGateProps): ReactNode {
-  const { door } = useApp().privacy.vault;
+export function VaultGate({ onBack, children }: VaultGateProps): ReactNode {
+  const { access } = useApp().privacy.vault;
   const { pinLength, locked } = useLockStatus();
   const isFocused = useIsFocused();
   const [hasPassed, setHasPassed] = useState(false);
   const isOpen = useIsVaultOpen() && hasPassed;
 
-  useEffect(() => (isFocused ? door.close : undefined), [door, isFocused]);
-  useEffect(() => (isOpen ? () => void Image.clearMemoryCache() : undefined), [isOpen]);
+  useEffect(() => {
+    if (!isFocused) return undefined;
+    return access.close;
+  }, [access, isFocused]);
 
-  function open(): void {
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    return () => void Image.clearMemoryCache();
+  }, [isOpen]);
+
+  function openVault(): void {
     setHasPassed(true);
-    door.open();
+    access.open();
   }
 
-  const check =
-    pinLength === null ? (
-      <FirstVaultPin onDone={open} onBack={onBack} />
-    ) : (
+  function renderCheck(): ReactNode {
+    // A hidden check would show the biometric prompt over some other screen.
+    if (!isFocused || locked) return null;
+    if (pinLength === null) return <FirstVaultPin onDone={openVault} onBack={onBack} />;
+    return (
       <PinCheck
-        look={VAULT_LOOK}
+        featureIcon={VAULT_ICON}
         message="Your vault is locked."
         biometricPrompt="Open your vault"
-        onPass={open}
+        onPass={openVault}
         onBack={onBack}
       />
     );
-  // Out of sight, the check would bring up the system's prompt over some other screen.
-  const front = !isOpen && <>{isFocused && !locked && check}</>;
-  return <Curtain front={front}>{hasPassed && children}</Curtain>;
+  }
+
+  return (
+    <ScreenCover isCovered={!isOpen} cover={renderCheck()}>
+      {hasPassed && children}
+    </ScreenCover>
+  );
 }

@@ -3,19 +3,20 @@ import { memo, useState, type ReactNode } from 'react';
 import { counted } from '@/domain/text';
 import { useApp } from '@/state/hooks';
 import { useVault } from '@/state/vault/hooks';
-import type { VaultPhoto } from '@/state/vault/shelf';
+import type { VaultPhoto } from '@/state/vault/vaultStore';
 import { IconButton } from '@/ui/Button';
 import { ListScreen } from '@/ui/ListScreen';
 import { Touchable } from '@/ui/Touchable';
-import { VAULT_LOOK } from '../lock/Emblem';
+import { VAULT_ICON } from '../lock/icons';
 import { EnterCode } from './EnterCode';
 import { VaultNotice } from './VaultNotice';
 import { VaultPicture } from './VaultPicture';
 
 export function VaultGrid(): ReactNode {
-  const { photos, loading, wantsCode, isCodeSaved } = useVault();
-  const [hasAsked, setHasAsked] = useState(false);
-  if (wantsCode && !isCodeSaved && !hasAsked) return <EnterCode onDone={() => setHasAsked(true)} />;
+  const { photos, loading, needsCode, isCodeSaved } = useVault();
+  const [isCodePromptDone, setIsCodePromptDone] = useState(false);
+  if (needsCode && !isCodeSaved && !isCodePromptDone)
+    return <EnterCode onDone={() => setIsCodePromptDone(true)} />;
   return (
     <ListScreen
       overline={photos.length > 0 ? counted(photos.length, 'photo') : 'Just for you'}
@@ -34,7 +35,7 @@ export function VaultGrid(): ReactNode {
       columns={3}
       renderItem={(photo) => <Tile photo={photo} />}
       empty={{
-        ...VAULT_LOOK,
+        ...VAULT_ICON,
         title: 'Your vault is empty',
         message: 'Photos here are end-to-end encrypted, and show nowhere else in Fondays.',
       }}

@@ -5,44 +5,57 @@ import { useVault } from '@/state/vault/hooks';
 import { Notice } from '@/ui/Notice';
 import { useOverlays } from '@/ui/Overlays';
 
-const WHY_STRANDED = {
+const KEY_NOTICE = { tone: 'cream', icon: 'key-outline' } as const;
+const ENTER_CODE = { label: 'Enter code', onPress: () => router.navigate('/vault/enter-code') };
+const GET_CODE = { label: 'Get code', onPress: () => router.navigate('/vault/recovery-code') };
+
+const MISSING_KEY_EXPLANATION = {
   title: "The key isn't on this phone",
   message:
-    "It didn't come along when this phone was restored or set up. If you still have the old phone, turn on cloud sync there and save a recovery code, or export your vault from it. The sealed photos stay here untouched, and you can add new ones.",
+    "It didn't come over when this phone was restored or set up. If you still have the old phone, turn on cloud sync there and save a recovery code, or export your vault from it. The locked photos stay here untouched, and you can add new ones.",
   answers: [],
   dismissLabel: 'OK',
 };
 
-/** The most pressing thing to know about the vault's keys, if there is one. */
+/** The most urgent problem with the vault's keys, if there is one. */
 export function VaultNotice(): ReactNode {
-  const { photos, wantsCode, stranded, isCodeSaved, isSyncOn } = useVault();
+  const { needsCode, isCodeSaved, isSyncOn, recoverableCount, unrecoverableCount, localOnlyCount } =
+    useVault();
   const { ask } = useOverlays();
-  const look = { tone: 'cream', icon: 'key-outline' } as const;
-  if (wantsCode) {
-    return (
-      <Notice
-        {...look}
-        message="This phone needs your recovery code."
-        action={{ label: 'Enter code', onPress: () => router.navigate('/vault/enter-code') }}
-      />
-    );
+  if (needsCode) {
+    const message = isCodeSaved
+      ? `${counted(recoverableCount, 'photo needs', 'photos need')} your other recovery code.`
+      : 'Your recovery code links this phone to your vault.';
+    return <Notice {...KEY_NOTICE} message={message} action={ENTER_CODE} />;
   }
-  if (isSyncOn && !isCodeSaved && photos.length > stranded) {
+  if (isSyncOn && !isCodeSaved && localOnlyCount > 0) {
     return (
       <Notice
-        {...look}
+        {...KEY_NOTICE}
         message="These stay on this phone until you save a recovery code."
-        action={{ label: 'Get code', onPress: () => router.navigate('/vault/recovery-code') }}
+        action={GET_CODE}
       />
     );
   }
+  if (unrecoverableCount === 0) return null;
   return (
-    stranded > 0 && (
-      <Notice
-        {...look}
-        message={`${counted(stranded, 'photo')} can't be opened on this phone.`}
-        action={{ label: 'Why?', onPress: () => ask(WHY_STRANDED) }}
-      />
-    )
+    <Notice
+      {...KEY_NOTICE}
+      message={`${counted(unrecoverableCount, 'photo')} can't be opened on this phone.`}
+      action={{ label: 'Why?', onPress: () => ask(MISSING_KEY_EXPLANATION) }}
+    />
+  );
+}
+
+/** For the sync screen, whose status leaves out vault photos that have no recovery code. */
+export function UnsyncedVaultNotice(): ReactNode {
+  const { isSyncOn, isCodeSaved, localOnlyCount } = useVault();
+  if (!isSyncOn || isCodeSaved || localOnlyCount === 0) return null;
+  return (
+    <Notice
+      {...KEY_NOTICE}
+      message="Your vault doesn't sync until it has a recovery code."
+      action={{ label: 'Set up', onPress: () => router.navigate('/vault') }}
+    />
   );
 }

@@ -13,21 +13,21 @@ import { VaultPicture } from './VaultPicture';
 /** The vault's photos at full screen, starting at `id`. It closes once there are none left. */
 export function VaultViewer({ id }: { id: string }): ReactNode {
   const { vault } = useApp().privacy;
-  const { photos, loading, isCodeSaved } = useVault();
+  const { photos, loading, isCodeSaved, needsCode } = useVault();
   const { ask } = useOverlays();
   const { run } = useAttempt();
-  const isOver = useIsFocused() && loading.status !== 'loading' && photos.length === 0;
+  const isEmpty = useIsFocused() && loading.status !== 'loading' && photos.length === 0;
   useEffect(() => {
-    if (isOver) goBack();
-  }, [isOver]);
+    if (isEmpty) goBack();
+  }, [isEmpty]);
 
-  async function remove(shownId: string): Promise<void> {
-    const isSure = await ask({
+  async function deletePhoto(shownId: string): Promise<void> {
+    const isConfirmed = await ask({
       title: 'Delete this photo for good?',
-      message: `It goes from ${isCodeSaved ? 'all your devices' : 'your vault'}, and Recently deleted can't bring it back.`,
+      message: `It goes from ${isCodeSaved || needsCode ? 'all your devices' : 'your vault'}, and Recently deleted can't bring it back.`,
       answers: [{ value: true, label: 'Delete for good', variant: 'danger' }],
     });
-    if (isSure) await vault.remove(shownId);
+    if (isConfirmed) await vault.remove(shownId);
   }
 
   if (photos.length === 0) return null;
@@ -57,7 +57,7 @@ export function VaultViewer({ id }: { id: string }): ReactNode {
             label="Delete photo"
             icon="trash-outline"
             variant="onPhoto"
-            onPress={() => run(() => remove(shownId))}
+            onPress={() => run(() => deletePhoto(shownId))}
           />
         </>
       )}

@@ -1,5 +1,5 @@
-// How a backup meets what is on the phone. A record keeps the stamp that it was exported with, so a
-// later edit wins wherever it was made, and restoring twice changes nothing.
+// Merges a backup into the device's records. A record keeps the timestamp that it was exported with,
+// so a later edit wins wherever it was made, and restoring twice changes nothing.
 import { toInstant } from '../days';
 import { NO_ENTITLEMENT } from '../entitlement';
 import { openJournalOf, type CoupleJournal } from '../journals';
@@ -11,53 +11,57 @@ import { compareText } from '../text';
 import type { Contents } from './format';
 
 /**
- * A journal that is new to this phone opens only for its owner, and only if none is open. Its link
- * is the server's to tell: signing in to an account that holds it brings that back.
+ * A journal that is new to this device opens only for its owner, and only if none is open. Its link
+ * state comes from the server, after a sign-in to an account that has the journal.
  */
-export function withRestoredJournals(
-  here: readonly CoupleJournal[],
+export function mergeJournals(
+  local: readonly CoupleJournal[],
   { journals, exportedAt }: Pick<Contents, 'journals' | 'exportedAt'>,
 ): CoupleJournal[] {
-  const all = [...here];
+  const merged = [...local];
   for (const { id, seat, closedAt } of journals) {
-    if (all.some((known) => known.id === id)) continue;
-    const opens = closedAt === null && seat === 'owner' && !openJournalOf(all);
-    const standing = { linkState: 'none', entitlement: NO_ENTITLEMENT } as const;
-    all.push({ id, seat, ...standing, closedAt: opens ? null : (closedAt ?? exportedAt) });
+    if (merged.some((known) => known.id === id)) continue;
+    const isOpen = closedAt === null && seat === 'owner' && !openJournalOf(merged);
+    const defaults = { linkState: 'none', entitlement: NO_ENTITLEMENT } as const;
+    merged.push({ id, seat, ...defaults, closedAt: isOpen ? null : (closedAt ?? exportedAt) });
   }
-  if (all.length === here.length) return all;
-  return all.sort((a, b) => compareText(a.closedAt ?? 'open', b.closedAt ?? 'open'));
+  if (merged.length === local.length) return merged;
+  return merged.sort((a, b) => compareText(a.closedAt ?? 'open', b.closedAt ?? 'open'));
 }
 
-/** Whether restoring `saved` changes the record that is here. A restore never deletes. */
-export function changesRecord(here: Revision | undefined, saved: Revision, now: number): boolean {
-  if (!here) return true;
-  if (saved.deletedAt || isGameRecord(saved)) return false;
-  if (here.deletedAt) return true;
-  // A stamp from a clock that ran ahead says nothing about which is newer.
-  const isHonest = Date.parse(saved.updatedAt) <= now;
-  return isHonest && saved.changeId !== here.changeId && isLater(saved, here);
+/** Whether restoring `exported` changes `local`. A restore never deletes. */
+export function shouldRestoreRecord(
+  local: Revision | undefined,
+  exported: Revision,
+  now: number,
+): boolean {
+  if (!local) return true;
+  if (exported.deletedAt || isGameRecord(exported)) return false;
+  if (local.deletedAt) return true;
+  // A timestamp from a clock that ran ahead says nothing about which is newer.
+  const isFromFuture = Date.parse(exported.updatedAt) > now;
+  return !isFromFuture && exported.changeId !== local.changeId && isLater(exported, local);
 }
 
-/** The record's next state, where `changesRecord`. */
-export function restoredRecord(
-  here: LocalRecord | undefined,
-  saved: Revision,
+/** The record's next state, for when `shouldRestoreRecord` is true. */
+export function buildRestoredRecord(
+  local: LocalRecord | undefined,
+  exported: Revision,
   journal: CoupleJournal | undefined,
   { now, newId }: { now: number; newId(): string },
 ): LocalRecord {
-  const revived = here?.deletedAt && {
+  const undeleted = local?.deletedAt && {
     changeId: newId(),
-    // Just after the deletion, so that it undoes that and beats nothing else.
-    updatedAt: stampAfter(here, Date.parse(saved.updatedAt)),
-    data: isLater(here, saved) ? (here.data ?? saved.data) : saved.data,
+    // Just after the deletion, so that it undoes that and wins over no other edit.
+    updatedAt: stampAfter(local, Date.parse(exported.updatedAt)),
+    data: isLater(local, exported) ? (local.data ?? exported.data) : exported.data,
   };
   return {
-    ...saved,
-    ...revived,
-    version: here?.version ?? null,
-    pending: !isGameRecord(saved) || holdsSeatOf(saved.id, membershipIn(journal)),
+    ...exported,
+    ...undeleted,
+    version: local?.version ?? null,
+    pending: !isGameRecord(exported) || holdsSeatOf(exported.id, membershipIn(journal)),
     restored: { changeId: newId(), updatedAt: toInstant(now) },
-    ...(here?.incoming && { incoming: here.incoming }),
+    ...(local?.incoming && { incoming: local.incoming }),
   };
 }

@@ -2,8 +2,9 @@ import type { CoupleJournal } from '../journals';
 import { isKind, rulesOf, type DataOf } from '../records/kinds';
 import { isDueForRemoval, photoIdsOf, type Revision } from '../records/record';
 import { asSeenBy, isWithheld } from '../sync/secrecy';
+import { fold } from '../text';
 
-/** Sealed vault records and the server's notes on photos mean nothing outside this account. */
+/** Sealed vault records and the server's `photo` records mean nothing outside this account. */
 export function belongsInBackup(record: Revision, now: number): boolean {
   if (record.data === null || isDueForRemoval(record, now)) return false;
   const { kind } = record.kind === 'replaced' ? (record.data as DataOf<'replaced'>) : record;
@@ -12,7 +13,7 @@ export function belongsInBackup(record: Revision, now: number): boolean {
 }
 
 /** The records of one journal that may leave the phone. With no `journal`, the personal one's. */
-export function exportable(
+export function selectExportableRecords(
   records: readonly Revision[],
   journal: CoupleJournal | undefined,
   now: number,
@@ -35,15 +36,20 @@ export function exportable(
 }
 
 /** Whether it is something that the user added and would count: a memory, a plan, a person. */
-export function isCounted({ kind, deletedAt }: Revision): boolean {
+export function isUserEntry({ kind, deletedAt }: Revision): boolean {
   return deletedAt === null && isKind(kind) && rulesOf(kind).role === 'content';
 }
 
-export function photosUsedBy(records: readonly Revision[]): string[] {
+export function collectPhotoIds(records: readonly Revision[]): string[] {
   return [...new Set(records.flatMap(photoIdsOf))];
 }
 
-export function coupleOf(records: readonly Revision[], id: string): DataOf<'couple'> | undefined {
+export function findCouple(records: readonly Revision[], id: string): DataOf<'couple'> | undefined {
   const header = records.find((record) => record.kind === 'couple' && record.id === id);
   return header?.data as DataOf<'couple'> | undefined;
+}
+
+/** A couple's names for comparison, in which order, case and accents don't count. */
+export function normaliseNames({ names }: DataOf<'couple'>): string[] {
+  return names.map(fold).sort();
 }

@@ -1,22 +1,24 @@
-// A backup as a file: writing one, and opening one only once all of it has proved sound.
+// Writes a backup file, and opens one after verifying all of it.
+import { BACKUP_ERRORS, DamagedBackupError, OversizedBackupError } from '@/domain/backup/errors';
 import {
+  BACKUP_LIMITS,
   CONTENTS_PATH,
   encodeContents,
+  MEGABYTE,
   PAGE_PATH,
   parseContents,
   type Contents,
 } from '@/domain/backup/format';
-import * as refusal from '@/domain/backup/refusals';
 import { hasSignature, JPEG_SIGNATURE } from '@/domain/photos';
+import { Problem } from '@/domain/problem';
 import { LIMITS } from '@/domain/sync/protocol';
 import type { PickedFile, WriteFile } from '../device/documents';
 import type { Cryptography } from '../device/security';
 import { entriesOf, zipOf, type ZipEntry } from './zip';
 
-const { BACKUP_LIMITS, MEGABYTE } = refusal;
-const FINDER_FOLDER = /(^|\/)__MACOSX\//;
+const MACOS_METADATA_DIRECTORY = /(^|\/)__MACOSX\//;
 
-/** Is awaited after each file, so it can let the screen draw, or throw to stop the work. */
+/** Is awaited at each file, so it can pause the operation, or throw to cancel it. */
 export type OnProgress = (done: number, total: number) => Promise<void> | void;
 
 export interface PhotoFile {
@@ -27,17 +29,17 @@ export interface PhotoFile {
 
 export interface Archive {
   contents: Contents;
-  /** Those of these photo files that it holds, in its own order. */
-  photoFiles(paths: ReadonlySet<string>): AsyncGenerator<PhotoFile>;
+  /** Those of `paths` that the archive has, in its own order. */
+  listPhotoFiles(paths: ReadonlySet<string>): AsyncGenerator<PhotoFile>;
 }
 
-async function checksum(crypto: Cryptography, bytes: Uint8Array): Promise<string> {
+async function computeChecksum(crypto: Cryptography, bytes: Uint8Array): Promise<string> {
   const digest = await crypto.sha256(bytes);
   return Array.from(digest, (byte) => byte.toString(16).padStart(2, '0')).join('');
 }
 
-/** Notes each photo in `contents.checksums` as it goes in, and so writes the contents last. */
-export function archiveOf(
+/** Adds each photo to `contents.checksums` as it is written, and so writes `contents` last. */
+export function createArchiveWriter(
   crypto: Cryptography,
   contents: Contents,
   photos: readonly PhotoFile[],
@@ -48,8 +50,9 @@ export function archiveOf(
     for (const [index, { path, read }] of photos.entries()) {
       await onProgress(index, photos.length);
       const bytes = await read();
-      if (!bytes) continue;
-      contents.checksums[path] = await checksum(crypto, bytes);
+      // `openArchive` would reject the whole backup for one corrupt file.
+      if (!bytes || !hasSignature(bytes, JPEG_SIGNATURE)) continue;
+      contents.checksums[path] = await computeChecksum(crypto, bytes);
       await add(path, bytes);
     }
     await add(PAGE_PATH, new TextEncoder().encode(renderPage(contents)));
@@ -58,23 +61,29 @@ export function archiveOf(
   });
 }
 
-/** Zipping a backup again often puts it in a folder. */
-async function findContents(file: PickedFile): Promise<ZipEntry> {
+/** Zipping a backup again often puts it in a directory. */
+async function findContentsEntry(file: PickedFile): Promise<ZipEntry> {
   let found: ZipEntry | undefined;
   let unpackedBytes = 0;
   for await (const entry of entriesOf(file)) {
     unpackedBytes += entry.size;
-    if (!`/${entry.path}`.endsWith(`/${CONTENTS_PATH}`) || FINDER_FOLDER.test(entry.path)) continue;
-    if (found) throw refusal.severalBackups();
+    if (
+      !`/${entry.path}`.endsWith(`/${CONTENTS_PATH}`) ||
+      MACOS_METADATA_DIRECTORY.test(entry.path)
+    )
+      continue;
+    if (found) throw new Problem(BACKUP_ERRORS.multipleBackups);
     found = entry;
   }
-  if (!found) throw refusal.notABackup();
+  if (!found) throw new Problem(BACKUP_ERRORS.notABackup);
   if (found.size > BACKUP_LIMITS.textBytes) {
-    throw refusal.oversized(`it holds over ${BACKUP_LIMITS.textBytes / MEGABYTE} MB of text`);
+    throw new OversizedBackupError(
+      `it holds over ${BACKUP_LIMITS.textBytes / MEGABYTE} MB of text`,
+    );
   }
-  // Photos hardly shrink, so only the contents and the page can honestly add much.
+  // JPEGs hardly compress, so only the JSON and the page can expand much.
   if (unpackedBytes > 2 * (file.size + BACKUP_LIMITS.textBytes)) {
-    throw refusal.oversized('it would unpack to far more than a backup of its size');
+    throw new OversizedBackupError('it would unpack to far more than a backup of its size');
   }
   return found;
 }
@@ -85,26 +94,26 @@ export async function openArchive(
   file: PickedFile,
   onProgress: OnProgress,
 ): Promise<Archive> {
-  const contentsEntry = await findContents(file);
-  const folder = contentsEntry.path.slice(0, -CONTENTS_PATH.length);
+  const contentsEntry = await findContentsEntry(file);
+  const rootDirectory = contentsEntry.path.slice(0, -CONTENTS_PATH.length);
   const contents = parseContents(await contentsEntry.read({ checkSignature: true }));
 
   async function readPhoto(path: string, entry: ZipEntry): Promise<Uint8Array> {
     if (entry.size > LIMITS.photoBytes) {
-      throw refusal.oversized(`${path} is over ${LIMITS.photoBytes / MEGABYTE} MB`);
+      throw new OversizedBackupError(`${path} is over ${LIMITS.photoBytes / MEGABYTE} MB`);
     }
     const bytes = await entry.read({ checkSignature: false });
-    if ((await checksum(crypto, bytes)) !== contents.checksums[path]) {
-      throw refusal.damaged(`${path} has changed since the export`);
+    if ((await computeChecksum(crypto, bytes)) !== contents.checksums[path]) {
+      throw new DamagedBackupError(`${path} has changed since the export`);
     }
-    if (!hasSignature(bytes, JPEG_SIGNATURE)) throw refusal.damaged(`${path} isn't a JPEG`);
+    if (!hasSignature(bytes, JPEG_SIGNATURE)) throw new DamagedBackupError(`${path} isn't a JPEG`);
     return bytes;
   }
 
-  async function* photoFiles(paths: ReadonlySet<string>): AsyncGenerator<PhotoFile> {
+  async function* listPhotoFiles(paths: ReadonlySet<string>): AsyncGenerator<PhotoFile> {
     for await (const entry of entriesOf(file)) {
-      const path = entry.path.slice(folder.length);
-      if (entry.path.startsWith(folder) && paths.has(path)) {
+      const path = entry.path.slice(rootDirectory.length);
+      if (entry.path.startsWith(rootDirectory) && paths.has(path)) {
         yield { path, read: () => readPhoto(path, entry) };
       }
     }
@@ -112,12 +121,12 @@ export async function openArchive(
 
   const unchecked = new Set(Object.keys(contents.checksums));
   const total = unchecked.size;
-  for await (const { path, read } of photoFiles(unchecked)) {
+  for await (const { path, read } of listPhotoFiles(unchecked)) {
     await read();
     unchecked.delete(path);
     await onProgress(total - unchecked.size, total);
   }
   const [missing] = unchecked;
-  if (missing !== undefined) throw refusal.damaged(`${missing} is missing`);
-  return { contents, photoFiles };
+  if (missing !== undefined) throw new DamagedBackupError(`${missing} is missing`);
+  return { contents, listPhotoFiles };
 }

@@ -2,19 +2,21 @@
 // its version is pinned: later ones hold an `import()` of a variable, which Hermes cannot compile.
 import {
   ERR_ENCRYPTED,
+  ERR_UNSUPPORTED_COMPRESSION,
   Reader,
   Uint8ArrayReader,
   Uint8ArrayWriter,
   ZipReader,
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
-import { damaged, hasPassword, MEGABYTE, notAZip, oversized } from '@/domain/backup/refusals';
+import { BACKUP_ERRORS, DamagedBackupError, OversizedBackupError } from '@/domain/backup/errors';
+import { MEGABYTE } from '@/domain/backup/format';
 import { hasSignature } from '@/domain/photos';
 import { Problem } from '@/domain/problem';
 import type { PickedFile, WriteFile } from '../device/documents';
 
 const ZIP_SIGNATURE = [0x50, 0x4b];
-// The list of entries is the one thing that is read in a single piece.
+// The central directory is the only part that is read in a single piece.
 const MAX_DIRECTORY_BYTES = 96 * MEGABYTE;
 
 export type AddEntry = (path: string, bytes: Uint8Array) => Promise<unknown>;
@@ -44,7 +46,7 @@ class PickedFileReader extends Reader<PickedFile> {
 
   override async readUint8Array(offset: number, length: number): Promise<Uint8Array> {
     const available = Math.max(0, Math.min(length, this.size - offset));
-    if (available > MAX_DIRECTORY_BYTES) throw oversized('it lists too many files');
+    if (available > MAX_DIRECTORY_BYTES) throw new OversizedBackupError('it lists too many files');
     return this.file.read(offset, available).catch((cause: unknown) => {
       throw new Problem("Couldn't read that file. Save it to this phone, then try again.", {
         cause,
@@ -53,16 +55,20 @@ class PickedFileReader extends Reader<PickedFile> {
   }
 }
 
-function refusalFor(error: unknown, how: string): Problem {
+function toProblem(error: unknown, defaultReason: string): Problem {
   if (error instanceof Problem) return error;
-  return (error as Error).message === ERR_ENCRYPTED ? hasPassword() : damaged(how);
+  const { message } = error as Error;
+  if (message === ERR_ENCRYPTED) return new Problem(BACKUP_ERRORS.encrypted);
+  if (message === ERR_UNSUPPORTED_COMPRESSION)
+    return new Problem(BACKUP_ERRORS.unsupportedCompression);
+  return new DamagedBackupError(defaultReason);
 }
 
 /** The files of a ZIP, by its central directory. */
 export async function* entriesOf(file: PickedFile): AsyncGenerator<ZipEntry> {
   const reader = new PickedFileReader(file);
   const start = await reader.readUint8Array(0, ZIP_SIGNATURE.length);
-  if (!hasSignature(start, ZIP_SIGNATURE)) throw notAZip();
+  if (!hasSignature(start, ZIP_SIGNATURE)) throw new Problem(BACKUP_ERRORS.notAZip);
   const zip = new ZipReader(reader, { useWebWorkers: false });
   try {
     for await (const entry of zip.getEntriesGenerator()) {
@@ -73,11 +79,11 @@ export async function* entriesOf(file: PickedFile): AsyncGenerator<ZipEntry> {
         size: entry.uncompressedSize,
         read: (options) =>
           entry.getData(new Uint8ArrayWriter(), options).catch((error: unknown) => {
-            throw refusalFor(error, `${path} can't be unpacked`);
+            throw toProblem(error, `${path} can't be unpacked`);
           }),
       };
     }
   } catch (error) {
-    throw refusalFor(error, 'the ZIP is incomplete or broken');
+    throw toProblem(error, 'the ZIP is incomplete or broken');
   }
 }

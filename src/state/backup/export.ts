@@ -1,6 +1,12 @@
-import { encodeContents, LABEL, pathOf, type Contents } from '@/domain/backup/format';
-import { BACKUP_LIMITS, MEGABYTE } from '@/domain/backup/refusals';
-import { exportable, isCounted, photosUsedBy } from '@/domain/backup/selection';
+import {
+  BACKUP_LIMITS,
+  encodeContents,
+  BACKUP_HEADER,
+  getPhotoPath,
+  MEGABYTE,
+  type Contents,
+} from '@/domain/backup/format';
+import { selectExportableRecords, isUserEntry, collectPhotoIds } from '@/domain/backup/selection';
 import { localDay, toInstant } from '@/domain/days';
 import { PERSONAL } from '@/domain/journals';
 import { PHOTO_SIZES } from '@/domain/photos';
@@ -8,16 +14,16 @@ import { Problem } from '@/domain/problem';
 import { counted } from '@/domain/text';
 import type { OnProgress, PhotoFile } from '@/services/backup/archive';
 import type { Fondays } from '../fondays';
-import { cleared, hiddenIds } from '../vault/hiding';
+import { omitHiddenPhotos, readHiddenPhotoIds } from '../vault/hiddenPhotos';
 
 const CHECKSUM_LINE_BYTES = 130;
 
 export interface ExportSummary {
-  records: number;
-  photos: number;
-  vaultPhotos: number;
+  entryCount: number;
+  photoCount: number;
+  hasVaultPhotos: boolean;
   /** Photos that have yet to reach this phone, and so are left out. */
-  absentPhotos: number;
+  missingPhotoCount: number;
   /** Some stored records can't be read, and so are left out. */
   isDamaged: boolean;
 }
@@ -29,76 +35,86 @@ interface ExportOptions {
   onProgress: OnProgress;
 }
 
-async function gather(app: Fondays, withVault: boolean): Promise<Contents> {
+async function collectContents(app: Fondays, withVault: boolean): Promise<Contents> {
   const { mode, journals } = app.settings.getState();
   const now = app.edits.correctedNow();
   const byJournal = [];
   for (const journal of [...journals, undefined]) {
-    byJournal.push(exportable(await app.records.all(journal?.id ?? PERSONAL), journal, now));
+    byJournal.push(
+      selectExportableRecords(await app.records.all(journal?.id ?? PERSONAL), journal, now),
+    );
   }
-  const hidden = await hiddenIds(app);
+  const hiddenIds = await readHiddenPhotoIds(app);
   const vault = withVault ? await app.privacy.vault.list() : [];
   return {
-    ...LABEL,
+    ...BACKUP_HEADER,
     exportedAt: toInstant(now),
     mode,
     journals: journals.map(({ id, seat, closedAt }) => ({ id, seat, closedAt })),
-    records: byJournal.flat().map((record) => cleared(hidden, record)),
-    vault: vault.map(({ id, data }) => ({ id, createdAt: data.createdAt })),
+    records: byJournal.flat().map((record) => omitHiddenPhotos(record, hiddenIds)),
+    vault: vault.map(({ id, data: { createdAt, sourceId, origin } }) => ({
+      id,
+      createdAt,
+      sourceId,
+      origin,
+    })),
     checksums: {},
   };
 }
 
-function photoFilesOf({ photos, privacy }: Fondays, contents: Contents): PhotoFile[] {
-  const plainIds = photosUsedBy(contents.records);
+function listPhotoFiles({ photos, privacy }: Fondays, contents: Contents): PhotoFile[] {
+  const plainIds = collectPhotoIds(contents.records);
   return PHOTO_SIZES.flatMap((size) => [
     ...contents.vault.map(({ id }) => ({
-      path: pathOf('vault', id, size),
+      path: getPhotoPath('vault', id, size),
       read: () => privacy.vault.read(id, size),
     })),
     ...plainIds.map((id) => ({
-      path: pathOf('photos', id, size),
+      path: getPhotoPath('photos', id, size),
       read: () => photos.read(id, size).catch(() => null),
     })),
   ]);
 }
 
-/** No export is made that a restore would turn down. */
+/** Throws for a backup that would be too large to restore. */
 function checkLimits(contents: Contents, fileCount: number): void {
-  const { photos, textBytes } = BACKUP_LIMITS;
-  const text = encodeContents(contents).length + fileCount * CHECKSUM_LINE_BYTES;
-  if (text <= textBytes && fileCount <= photos * PHOTO_SIZES.length) return;
+  const { photoCount, textBytes } = BACKUP_LIMITS;
+  const jsonBytes = encodeContents(contents).length + fileCount * CHECKSUM_LINE_BYTES;
+  if (jsonBytes <= textBytes && fileCount <= photoCount * PHOTO_SIZES.length) return;
   throw new Problem(
-    `One backup holds at most ${counted(photos, 'photo')} and ${textBytes / MEGABYTE} MB of text, and there is more than that on this phone.`,
+    `One backup holds at most ${counted(photoCount, 'photo')} and ${textBytes / MEGABYTE} MB of text, and there is more than that on this phone.`,
   );
 }
 
-/** What an export would hold. */
-export async function surveyExport(app: Fondays): Promise<ExportSummary> {
-  const [{ records, vault }, here] = await Promise.all([gather(app, true), app.photos.list()]);
-  const used = photosUsedBy(records);
-  const photos = used.filter((id) => here.full.has(id)).length;
+/** What an export would contain. */
+export async function summariseExport(app: Fondays): Promise<ExportSummary> {
+  const [{ records, vault }, localFiles] = await Promise.all([
+    collectContents(app, true),
+    app.photos.list(),
+  ]);
+  const photoIds = collectPhotoIds(records);
+  const photoCount = photoIds.filter((id) => localFiles.full.has(id)).length;
   return {
-    records: records.filter(isCounted).length,
-    photos,
-    vaultPhotos: vault.length,
-    absentPhotos: used.length - photos,
+    entryCount: records.filter(isUserEntry).length,
+    photoCount,
+    hasVaultPhotos: vault.length > 0,
+    missingPhotoCount: photoIds.length - photoCount,
     isDamaged: app.records.isDamaged(),
   };
 }
 
-/** Hands one ZIP to the share sheet, and gives the number of photos that it had to leave out. */
+/** Passes one ZIP to the share sheet. Returns the number of photos that it had to omit. */
 export async function exportBackup(
   app: Fondays,
   { withVault, renderPage, onProgress }: ExportOptions,
 ): Promise<number> {
   const { crypto, documents } = app.services;
-  const contents = await gather(app, withVault);
-  const files = photoFilesOf(app, contents);
+  const contents = await collectContents(app, withVault);
+  const files = listPhotoFiles(app, contents);
   checkLimits(contents, files.length);
 
-  const { archiveOf } = await import('@/services/backup/archive');
-  const write = archiveOf(crypto, contents, files, renderPage, onProgress);
+  const { createArchiveWriter } = await import('@/services/backup/archive');
+  const write = createArchiveWriter(crypto, contents, files, renderPage, onProgress);
   await documents
     .shareFile(`Fondays-${localDay(contents.exportedAt)}.zip`, 'application/zip', write)
     .catch((cause: unknown) => {
@@ -107,7 +123,7 @@ export async function exportBackup(
     });
 
   return [
-    ...photosUsedBy(contents.records).map((id) => pathOf('photos', id, 'full')),
-    ...contents.vault.map(({ id }) => pathOf('vault', id, 'full')),
+    ...collectPhotoIds(contents.records).map((id) => getPhotoPath('photos', id, 'full')),
+    ...contents.vault.map(({ id }) => getPhotoPath('vault', id, 'full')),
   ].filter((path) => !contents.checksums[path]).length;
 }

@@ -1,15 +1,21 @@
-// The PIN, which the app lock and the vault share. All that a guesser could use or would want to reset
-// is in the one `lock` secret, and a try is stored there before it is checked.
+// The PIN, which the app lock and the vault share. Its hash, the count of wrong tries and the lockout
+// are all in the `lock` secret. A try is stored before it is checked, so a kill can't undo the count.
 import { fromByteArray } from 'base64-js';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
-import { LOCKS_AFTER_MS, resetStanding, triesBeforeWait, waitLeftMs } from '@/domain/lock';
+import {
+  BACKGROUND_TIMEOUT_MS,
+  countTriesBeforeLockout,
+  getPinResetStatus,
+  getRemainingLockoutMs,
+} from '@/domain/lock';
+import { Problem } from '@/domain/problem';
 import type { Core } from '../core';
 import type { Watched } from '../stored';
-import { watchAbsence } from './absence';
-import type { Notes } from './notes';
+import { watchBackgroundTime } from './backgroundTime';
+import type { LaunchState } from './launchState';
 
-export interface LockOptions {
+interface LockOptions {
   enabled: boolean;
   biometrics: boolean;
 }
@@ -17,6 +23,7 @@ export interface LockOptions {
 interface LockSecret extends LockOptions {
   pin: { salt: string; hash: string; length: number } | null;
   wrongTries: number;
+  /** When the current lockout began. */
   waitingSince: number | null;
   resetAskedAt: number | null;
 }
@@ -25,138 +32,158 @@ export interface LockStatus extends LockOptions, Pick<LockSecret, 'resetAskedAt'
   /** Null while there is no PIN. */
   pinLength: number | null;
   triesLeft: number;
-  secondsToWait: number;
+  lockoutSeconds: number;
   locked: boolean;
-  /** In the app switcher, under a system prompt or in the background. */
-  isAway: boolean;
-  /** The lock was on, but the PIN didn't come along when the phone was restored. */
-  wasLost: boolean;
+  /** False in the app switcher, under a system prompt and in the background. */
+  isAppActive: boolean;
+  /** The lock was on, but the phone was restored without its secure storage. */
+  isPinLost: boolean;
 }
 
 export interface Lock {
   status: Watched<LockStatus>;
-  /** A pass unlocks the app, clears the count and cancels a reset. None passes during a wait. */
+  /** The right PIN unlocks the app, clears the count and cancels a reset. False during a lockout. */
   tryPin(pin: string): Promise<boolean>;
   tryBiometrics(prompt: string): Promise<boolean>;
+  /** Sets the first PIN. Rejects if there is one. */
   setPin(pin: string, options?: Partial<LockOptions>): Promise<void>;
+  /** Call it only after `tryPin` passed, or `askForNewPin` returned `ready`. */
+  replacePin(pin: string): Promise<void>;
   configure(options: Partial<LockOptions>): Promise<void>;
   removePin(): Promise<void>;
   /**
-   * Starts the 24 hours or, once they are over, says that a new PIN may be set. `checkClock` brings
-   * the corrected time up to date, where there is a server to ask.
+   * Starts the 24-hour reset delay or, once it is over, returns `ready`. `syncClock` updates the
+   * corrected time, where there is a server to ask.
    */
-  askForNewPin(checkClock: () => Promise<void>): Promise<'refused' | 'waiting' | 'ready'>;
-  lookForLostPin(): Promise<void>;
-  acceptLostPin(): Promise<void>;
+  askForNewPin(syncClock: () => Promise<void>): Promise<'refused' | 'waiting' | 'ready'>;
+  detectLostPin(): Promise<void>;
+  acknowledgeLostPin(): Promise<void>;
 }
 
-const CLEARED = { wrongTries: 0, waitingSince: null, resetAskedAt: null };
-const NO_LOCK: LockSecret = { ...CLEARED, pin: null, enabled: false, biometrics: false };
+const NO_FAILURES = { wrongTries: 0, waitingSince: null, resetAskedAt: null };
+const NO_LOCK: LockSecret = { ...NO_FAILURES, pin: null, enabled: false, biometrics: false };
 
-export async function openLock(core: Core, notes: Notes): Promise<Lock> {
+export async function openLock(core: Core, launchState: LaunchState): Promise<Lock> {
   const { secrets, crypto, ownerCheck, system } = core.services;
   let secret: LockSecret = { ...NO_LOCK, ...JSON.parse((await secrets.read('lock')) ?? '{}') };
-  let timer: ReturnType<typeof setTimeout> | undefined;
-  const inTurn = pLimit(1);
+  let lockoutTimer: ReturnType<typeof setTimeout> | undefined;
+  const runExclusive = pLimit(1);
 
-  const facts = () => ({
+  const getStoredStatus = () => ({
     enabled: secret.enabled,
     biometrics: secret.biometrics,
     resetAskedAt: secret.resetAskedAt,
     pinLength: secret.pin?.length ?? null,
-    triesLeft: triesBeforeWait(secret.wrongTries),
+    triesLeft: countTriesBeforeLockout(secret.wrongTries),
   });
   const status = createStore<LockStatus>(() => ({
-    ...facts(),
-    secondsToWait: 0,
+    ...getStoredStatus(),
+    lockoutSeconds: 0,
     locked: secret.enabled,
-    isAway: system.presence.getState() !== 'active',
-    wasLost: false,
+    isAppActive: system.presence.getState() === 'active',
+    isPinLost: false,
   }));
-  const mustWait = () => status.getState().secondsToWait > 0;
-  const hashOf = async (pin: string, salt: string) =>
+  const isLockedOut = () => status.getState().lockoutSeconds > 0;
+  const hashPin = async (pin: string, salt: string) =>
     fromByteArray(await crypto.sha256(new TextEncoder().encode(salt + pin)));
 
-  async function save(change: Partial<LockSecret>): Promise<void> {
+  async function writeSecret(change: Partial<LockSecret>): Promise<void> {
     const next = { ...secret, ...change };
-    if (change.enabled === false) await notes.update({ lockWasOn: false });
+    if (change.enabled === false) await launchState.update({ lockWasOn: false });
     await secrets.write('lock', JSON.stringify(next));
     secret = next;
-    // Each launch notes it again.
-    if (change.enabled) await notes.update({ lockWasOn: true }).catch(() => undefined);
+    // If this fails, `detectLostPin` repeats it at the next launch.
+    if (change.enabled) await launchState.update({ lockWasOn: true }).catch(() => undefined);
   }
 
-  const change = (next: Partial<LockSecret>) =>
-    inTurn(() => save(next).then(() => status.setState(facts())));
-
-  function countDownTo(steadyEnd: number): void {
-    clearTimeout(timer);
-    const left = Math.max(0, steadyEnd - performance.now());
-    status.setState({ secondsToWait: Math.ceil(left / 1000) });
-    if (left > 0) timer = setTimeout(() => countDownTo(steadyEnd), Math.ceil(left % 1000) || 1000);
-    // If this isn't stored, the next launch merely waits again.
-    else change({ waitingSince: null }).catch(() => undefined);
+  function updateLock(change: Partial<LockSecret>): Promise<void> {
+    return runExclusive(async () => {
+      await writeSecret(change);
+      status.setState(getStoredStatus());
+    });
   }
 
-  async function tryPin(typed: string): Promise<boolean> {
+  function startLockout(wallElapsedMs: number): void {
+    const endsAt = performance.now() + getRemainingLockoutMs(secret.wrongTries, wallElapsedMs);
+    function updateCountdown(): void {
+      const remainingMs = Math.max(0, endsAt - performance.now());
+      status.setState({ lockoutSeconds: Math.ceil(remainingMs / 1000) });
+      if (remainingMs > 0) {
+        lockoutTimer = setTimeout(updateCountdown, Math.ceil(remainingMs % 1000) || 1000);
+      } else {
+        // If this write fails, the next launch only repeats the lockout.
+        updateLock({ waitingSince: null }).catch(() => undefined);
+      }
+    }
+    updateCountdown();
+  }
+
+  async function tryPin(enteredPin: string): Promise<boolean> {
     const { pin, wrongTries } = secret;
-    if (!pin || mustWait()) return false;
-    const isLast = triesBeforeWait(wrongTries) === 1;
-    await save({ wrongTries: wrongTries + 1, waitingSince: isLast ? system.now() : null });
-    const isRight = (await hashOf(typed, pin.salt)) === pin.hash;
-    if (isRight) await save(CLEARED);
-    else if (isLast) countDownTo(performance.now() + waitLeftMs(secret.wrongTries));
-    status.setState({ ...facts(), ...(isRight && { locked: false }) });
-    return isRight;
+    if (!pin || isLockedOut()) return false;
+    const isLastTry = countTriesBeforeLockout(wrongTries) === 1;
+    await writeSecret({
+      wrongTries: wrongTries + 1,
+      waitingSince: isLastTry ? system.now() : null,
+    });
+    const isCorrect = (await hashPin(enteredPin, pin.salt)) === pin.hash;
+    if (isCorrect) await writeSecret(NO_FAILURES);
+    else if (isLastTry) startLockout(0);
+    status.setState({ ...getStoredStatus(), ...(isCorrect && { locked: false }) });
+    return isCorrect;
   }
 
-  if (secret.waitingSince !== null) {
-    const closedFor = system.now() - secret.waitingSince;
-    countDownTo(performance.now() + waitLeftMs(secret.wrongTries, closedFor));
+  async function storePin(newPin: string, options?: Partial<LockOptions>): Promise<void> {
+    const salt = fromByteArray(crypto.randomBytes(16));
+    const pin = { salt, hash: await hashPin(newPin, salt), length: newPin.length };
+    await updateLock({ ...NO_FAILURES, ...options, pin });
+    clearTimeout(lockoutTimer);
+    status.setState({ locked: false, lockoutSeconds: 0 });
   }
-  core.onClose(() => clearTimeout(timer));
-  // One change of state, so that the cover never lifts before the lock is down.
-  watchAbsence(core, (presence, wasAwayFor) =>
+
+  if (secret.waitingSince !== null) startLockout(system.now() - secret.waitingSince);
+  core.onClose(() => clearTimeout(lockoutTimer));
+  // A single update, so that no render sees the app active but not yet locked.
+  watchBackgroundTime(core, BACKGROUND_TIMEOUT_MS, (presence, hasTimedOut) =>
     status.setState(({ locked, enabled }) => ({
-      isAway: presence !== 'active',
-      locked: locked || (enabled && wasAwayFor(LOCKS_AFTER_MS)),
+      isAppActive: presence === 'active',
+      locked: locked || (enabled && hasTimedOut),
     })),
   );
 
   return {
     status,
-    tryPin: (pin) => inTurn(tryPin, pin),
+    tryPin: (pin) => runExclusive(tryPin, pin),
     async tryBiometrics(prompt) {
-      const passed = secret.biometrics && !mustWait() && (await ownerCheck.byBiometrics(prompt));
-      if (passed) status.setState({ locked: false });
-      return passed;
+      const hasPassed =
+        secret.biometrics && !isLockedOut() && (await ownerCheck.byBiometrics(prompt));
+      if (hasPassed) status.setState({ locked: false });
+      return hasPassed;
     },
-    async setPin(typed, options) {
-      const salt = fromByteArray(crypto.randomBytes(16));
-      const pin = { salt, hash: await hashOf(typed, salt), length: typed.length };
-      await change({ ...CLEARED, ...options, pin });
-      clearTimeout(timer);
-      status.setState({ locked: false, secondsToWait: 0 });
+    async setPin(pin, options) {
+      if (secret.pin) throw new Problem('You already have a PIN.');
+      await storePin(pin, options);
     },
-    configure: change,
-    removePin: () => change(NO_LOCK),
-    async askForNewPin(checkClock) {
+    replacePin: (pin) => storePin(pin),
+    configure: updateLock,
+    removePin: () => updateLock(NO_LOCK),
+    async askForNewPin(syncClock) {
       if (!(await ownerCheck.byPhoneLock('Confirm that this is your phone'))) return 'refused';
-      await checkClock();
+      await syncClock();
       const now = core.edits.correctedNow();
-      const standing = resetStanding(secret.resetAskedAt, now);
-      if (standing === 'ready' || standing === 'waiting') return standing;
-      await change({ resetAskedAt: now });
+      const resetStatus = getPinResetStatus(secret.resetAskedAt, now);
+      if (resetStatus === 'ready' || resetStatus === 'waiting') return resetStatus;
+      await updateLock({ resetAskedAt: now });
       return 'waiting';
     },
-    async lookForLostPin() {
-      const { lockWasOn } = await notes.read();
-      if (secret.enabled) await notes.update({ lockWasOn: true });
-      else if (lockWasOn) status.setState({ wasLost: true });
+    async detectLostPin() {
+      const { lockWasOn } = await launchState.read();
+      if (secret.enabled) await launchState.update({ lockWasOn: true });
+      else if (lockWasOn) status.setState({ isPinLost: true });
     },
-    async acceptLostPin() {
-      status.setState({ wasLost: false });
-      await notes.update({ lockWasOn: secret.enabled });
+    async acknowledgeLostPin() {
+      status.setState({ isPinLost: false });
+      await launchState.update({ lockWasOn: secret.enabled });
     },
   };
 }

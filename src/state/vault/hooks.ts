@@ -2,80 +2,87 @@ import { fromByteArray } from 'base64-js';
 import { useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 import { PERSONAL } from '@/domain/journals';
-import { keyStanding, type KeyStanding } from '@/domain/keyStanding';
 import type { PhotoSize } from '@/domain/photos';
+import { getVaultKeyStatus, type VaultKeyStatus } from '@/domain/vaultKeyStatus';
 import { useApp } from '../hooks';
 import { useEntries, type Loading } from '../recordHooks';
-import type { VaultPhoto } from './shelf';
+import type { VaultPhoto } from './vaultStore';
 
 export function useIsVaultOpen(): boolean {
-  return useStore(useApp().privacy.vault.door.status, ({ isOpen }) => isOpen);
+  return useStore(useApp().privacy.vault.access.status, ({ isOpen }) => isOpen);
 }
 
-export function useHasKeyTo({ data }: VaultPhoto): boolean {
-  return useStore(useApp().privacy.vault.keys.heldIds, (ids) => !!ids?.includes(data.keyId));
+export function useHasKeyFor({ data }: VaultPhoto): boolean {
+  return useStore(useApp().privacy.vault.keys.deviceKeyIds, (ids) => !!ids?.includes(data.keyId));
 }
 
-interface VaultContents extends KeyStanding {
+interface VaultContents extends VaultKeyStatus {
   photos: readonly VaultPhoto[];
   isSyncOn: boolean;
   loading: Loading;
 }
 
-export function useVault(): VaultContents {
-  const { privacy, account } = useApp();
-  const { keys } = privacy.vault;
-  const photos = useEntries(PERSONAL, 'vaultPhoto');
-  const accountKeys = useEntries(PERSONAL, 'vaultKey');
-  const heldIds = useStore(keys.heldIds);
+function useDeviceKeyIds(): Loading & { ids: string[] } {
+  const { keys } = useApp().privacy.vault;
+  const ids = useStore(keys.deviceKeyIds);
   const [hasFailed, setHasFailed] = useState(false);
   useEffect(() => {
-    if (!hasFailed) keys.holdsAny().catch(() => setHasFailed(true));
+    if (!hasFailed) keys.hasAny().catch(() => setHasFailed(true));
   }, [keys, hasFailed]);
+  const retry = () => setHasFailed(false);
+  if (ids) return { ids, status: 'ready', retry };
+  return { ids: [], status: hasFailed ? 'failed' : 'loading', retry };
+}
 
-  const heldKeys: Loading = {
-    status: heldIds ? 'ready' : hasFailed ? 'failed' : 'loading',
-    retry: () => setHasFailed(false),
-  };
-  const awaited = [heldKeys, accountKeys, photos].find(
+export function useVault(): VaultContents {
+  const { account } = useApp();
+  const photoRecords = useEntries(PERSONAL, 'vaultPhoto');
+  const accountKeys = useEntries(PERSONAL, 'vaultKey');
+  const deviceKeys = useDeviceKeyIds();
+  const unloaded = [deviceKeys, accountKeys, photoRecords].find(
     ({ status }) => status === 'loading' || status === 'failed',
   );
-  const known = awaited ? [] : photos.entries;
-  const recoverable = awaited ? [] : accountKeys.entries.map(({ id }) => id);
-  const used = known.map(({ data }) => data.keyId);
+  const photos = unloaded ? [] : photoRecords.entries;
   return {
-    ...keyStanding(heldIds ?? [], recoverable, used),
-    photos: known,
+    ...getVaultKeyStatus({
+      onDevice: deviceKeys.ids,
+      withRecoveryCode: unloaded ? [] : accountKeys.entries.map(({ id }) => id),
+      ofPhotos: photos.map(({ data }) => data.keyId),
+    }),
+    photos,
     isSyncOn: useStore(account.status, ({ phase }) => phase !== 'off'),
-    loading: awaited ?? photos,
+    loading: unloaded ?? photoRecords,
   };
 }
 
-/** The plain picture, which exists only in memory, while the caller is mounted and the vault open. */
-export function useVaultPicture(photo: VaultPhoto, size: PhotoSize): string | null {
+/** The decrypted photo, which is only in memory, while the caller is mounted and the vault open. */
+export function useVaultPhotoUri(photo: VaultPhoto, size: PhotoSize): string | null {
   const { privacy, photos } = useApp();
   const { id } = photo;
   const [fileId] = photo.data.photoIds;
-  const hasKey = useHasKeyTo(photo);
-  const canOpen = useIsVaultOpen() && hasKey;
-  const [picture, setPicture] = useState<{ id: string; uri: string }>();
+  const hasKey = useHasKeyFor(photo);
+  const canDecrypt = useIsVaultOpen() && hasKey;
+  const [decrypted, setDecrypted] = useState<{ id: string; uri: string }>();
 
   useEffect(() => {
-    if (!canOpen) return undefined;
-    let isWanted = true;
-    async function open(): Promise<void> {
-      const jpeg = await privacy.vault.read(id, size);
-      if (jpeg && isWanted)
-        setPicture({ id, uri: `data:image/jpeg;base64,${fromByteArray(jpeg)}` });
+    if (!canDecrypt) return undefined;
+    let isCancelled = false;
+    async function decryptPhoto(): Promise<void> {
+      // The thumbnail is shown until the full size has been downloaded.
+      const jpeg = (await privacy.vault.read(id, size)) ?? (await privacy.vault.read(id, 'thumb'));
+      if (!jpeg || isCancelled) return;
+      setDecrypted({ id, uri: `data:image/jpeg;base64,${fromByteArray(jpeg)}` });
     }
-    void open();
-    const unsubscribe = photos.subscribe((arrived) => arrived === fileId && void open());
+    void decryptPhoto();
+    const unsubscribe = photos.subscribe(
+      (changedId) => changedId === fileId && void decryptPhoto(),
+    );
     return () => {
-      isWanted = false;
+      isCancelled = true;
       unsubscribe();
-      setPicture(undefined);
+      setDecrypted(undefined);
     };
-  }, [privacy, photos, id, fileId, size, canOpen]);
+  }, [privacy, photos, id, fileId, size, canDecrypt]);
 
-  return picture?.id === id ? picture.uri : null;
+  return decrypted?.id === id ? decrypted.uri : null;
 }

@@ -1,142 +1,144 @@
 import pLimit from 'p-limit';
-import type { Instant } from '@/domain/days';
-import { PHOTO_SIZES } from '@/domain/photos';
+import { PHOTO_SIZES, type PhotoSize } from '@/domain/photos';
 import { Problem } from '@/domain/problem';
 import type { Kind } from '@/domain/records/kinds';
 import { photoIdsOf, type LocalRecord, type RecordRef } from '@/domain/records/record';
 import type { Camera } from '@/services/device/camera';
 import type { Core } from '../core';
-import type { Notes } from '../lock/notes';
-import { createDoor, type Door } from './door';
-import { hide, keepHidden } from './hiding';
-import { createKeys, type Keys } from './keys';
+import type { LaunchState } from '../lock/launchState';
+import { createVaultAccess, type VaultAccess } from './access';
+import { hidePhotos, keepPhotosHidden } from './hiddenPhotos';
+import { createVaultKeys, type VaultKeys } from './keys';
 import type { PlainPhoto } from './sealedFiles';
-import { createShelf, type Shelf } from './shelf';
+import { createVaultStore, type VaultPhotoDetails, type VaultStore } from './vaultStore';
 
-/** A record to put a photo in, with the rest of its data if it is yet to be made. */
-export type Destination = RecordRef & { kind: Kind; newData?: object };
+/** The record that gets the photo. `newData` is the rest of its data, if it doesn't exist yet. */
+export type MoveOutTarget = RecordRef & { kind: Kind; newData?: object };
 
-/** Screens reach these calls from behind `VaultGate`. Work under way goes on if the door closes. */
-export interface Vault extends Pick<Shelf, 'list' | 'read' | 'remove'>, Pick<Camera, 'pick'> {
-  door: Door;
-  keys: Keys;
+/** Screens call it from inside `VaultGate`. An operation in progress continues if the vault closes. */
+export interface Vault extends Pick<VaultStore, 'list' | 'read' | 'remove'>, Pick<Camera, 'pick'> {
+  access: VaultAccess;
+  keys: VaultKeys;
   /** Seals a picked picture without ever storing it plain. */
   importPicture(uri: string): Promise<void>;
-  /** Gives false, and changes nothing, if that record is here already and opens. */
-  add(plain: PlainPhoto, record: { id: string; createdAt: Instant }): Promise<boolean>;
-  /** Takes a photo out of every journal. It is remembered where in this one it was. */
+  /** Adds a photo from a backup and hides its plain source. Does nothing if `id` already opens. */
+  restorePhoto(id: string, plain: PlainPhoto, details: VaultPhotoDetails): Promise<void>;
+  /** Removes `photoId` from every journal, and keeps its record in `journalId` as its origin. */
   moveIn(photoId: string, journalId: string): Promise<void>;
-  moveOut(id: string, destination: Destination): Promise<void>;
-  /** Takes the account's key, then seals what this phone already had under it. */
-  enterCode(typed: string): Promise<void>;
-  /** Takes in what was picked while the app was gone, and from then on follows the records. */
+  moveOut(id: string, target: MoveOutTarget): Promise<void>;
+  /** Recovers the account's key, then reseals this device's photos under it. */
+  enterCode(enteredCode: string): Promise<void>;
+  /** Imports the result of an interrupted `pick`, and from then on keeps moved photos hidden. */
   start(): Promise<void>;
-  /** Finishes what the last run left half done. */
+  /** Finishes operations that the last run left incomplete. */
   catchUp(): Promise<void>;
 }
 
-export function createVault(core: Core, notes: Notes): Vault {
+export function createVault(core: Core, launchState: LaunchState): Vault {
   const { records, edits, photos } = core;
   const { camera, crypto } = core.services;
-  const door = createDoor(core);
-  const keys = createKeys(core);
-  const shelf = createShelf(core, notes, keys);
-  const inTurn = pLimit(1);
+  const access = createVaultAccess(core);
+  const keys = createVaultKeys(core);
+  const store = createVaultStore(core, launchState, keys);
+  const runExclusive = pLimit(1);
 
-  const importPicture = async (uri: string) => shelf.put(crypto.uuid(), await camera.encode(uri));
+  const importPicture = async (uri: string) => store.write(crypto.uuid(), await camera.encode(uri));
+
+  const readPlainFile = (photoId: string, size: PhotoSize) =>
+    photos.read(photoId, size).catch(() => {
+      throw new Problem("This photo hasn't fully arrived on this phone yet. Try again soon.");
+    });
 
   async function moveIn(photoId: string, journalId: string): Promise<void> {
-    if (!(await shelf.list()).some(({ data }) => data.sourceId === photoId)) {
-      const read = (size: keyof PlainPhoto) =>
-        photos.read(photoId, size).catch(() => {
-          throw new Problem("This photo hasn't fully arrived on this phone yet. Try again soon.");
-        });
-      const plain = { thumb: await read('thumb'), full: await read('full') };
-      const user = (await records.all(journalId)).find(
-        (record) => !record.deletedAt && photoIdsOf(record).includes(photoId),
+    const isSealed = (await store.list()).some(({ data }) => data.sourceId === photoId);
+    if (!isSealed) {
+      const thumb = await readPlainFile(photoId, 'thumb');
+      const full = await readPlainFile(photoId, 'full');
+      const record = (await records.all(journalId)).find(
+        (candidate) => !candidate.deletedAt && photoIdsOf(candidate).includes(photoId),
       );
-      const origin = user ? { journalId, kind: user.kind, id: user.id } : null;
-      await shelf.put(crypto.uuid(), plain, { sourceId: photoId, origin });
+      const origin = record ? { journalId, kind: record.kind, id: record.id } : null;
+      await store.write(crypto.uuid(), { thumb, full }, { sourceId: photoId, origin });
     }
-    await hide(core, [photoId]);
+    await hidePhotos(core, [photoId]);
   }
 
-  async function moveOut(id: string, { newData, ...ref }: Destination): Promise<void> {
-    const plain = await shelf.readWhole(id);
+  async function moveOut(id: string, { newData, ...ref }: MoveOutTarget): Promise<void> {
+    const plain = await store.readBothSizes(id);
     if (!plain) throw new Problem("This photo can't be opened on this phone yet.");
-    // Its earlier id stays hidden for good.
+    // Its source id stays hidden, so it needs a new one.
     const photoId = crypto.uuid();
-    await shelf.tidyingUp([photoId], async () => {
+    await store.runWithFileCleanup([photoId], async () => {
       for (const size of PHOTO_SIZES) await photos.write(photoId, size, plain[size]);
       const record = await records.get(ref);
       const photoIds = [...(record ? photoIdsOf(record) : []), photoId];
       await edits.save(ref, { ...newData, photoIds });
     });
-    await shelf.remove(id);
+    await store.remove(id);
   }
 
-  /** One photo at a turn, so that a long run holds up nothing that the user does meanwhile. */
-  async function sealUnderAccountKey(): Promise<void> {
-    const all = await shelf.list();
-    const key = all.length > 0 && (await keys.ofAccount());
+  /** Takes the mutex for each photo, so that a large vault doesn't block the user's own operations. */
+  async function resealUnderAccountKey(): Promise<void> {
+    const vaultPhotos = await store.list();
+    const key = vaultPhotos.length > 0 && (await keys.findAccountKey());
     if (!key) return;
-    for (const photo of all.filter(({ data }) => data.keyId !== key.id)) {
-      await inTurn(async () => {
+    for (const photo of vaultPhotos.filter(({ data }) => data.keyId !== key.id)) {
+      await runExclusive(async () => {
         const isUnchanged = (await records.get(photo))?.changeId === photo.changeId;
-        const plain = isUnchanged && (await shelf.readWhole(photo.id));
-        if (plain) await shelf.put(photo.id, plain);
+        const plain = isUnchanged && (await store.readBothSizes(photo.id));
+        if (plain) await store.write(photo.id, plain);
       });
     }
   }
 
-  /** If Android ended the app under the picker, the next editor to open would get these pictures. */
-  async function importRecovered(): Promise<void> {
-    if (!(await notes.read()).pickingForVault) return;
+  /** If Android killed the app during `pick`, the next editor to open would get these pictures. */
+  async function importRecoveredPictures(): Promise<void> {
+    if (!(await launchState.read()).pickingForVault) return;
     const uris = await camera.recoverPicked();
-    await notes.update({ pickingForVault: false });
+    await launchState.update({ pickingForVault: false });
     for (const uri of uris) await importPicture(uri);
   }
 
-  async function finishMoves(): Promise<void> {
-    const sources = (await shelf.list()).flatMap(({ data }) => data.sourceId ?? []);
-    await hide(core, sources);
-    await shelf.tidyingUp((await notes.read()).looseFiles, async () => undefined);
+  async function finishInterruptedMoves(): Promise<void> {
+    const sourceIds = (await store.list()).flatMap(({ data }) => data.sourceId ?? []);
+    await hidePhotos(core, sourceIds);
+    await store.resumeFileCleanup();
   }
 
-  function follow(written: LocalRecord[]): void {
-    // What fails here is done at the next launch.
-    inTurn(keepHidden, core, written).catch(() => undefined);
+  function onRecordsWritten(written: LocalRecord[]): void {
+    // If this fails, `catchUp` repeats it at the next launch.
+    runExclusive(keepPhotosHidden, core, written).catch(() => undefined);
   }
 
   return {
-    door,
+    access,
     keys,
     importPicture,
-    list: shelf.list,
-    read: shelf.read,
-    remove: (id) => inTurn(shelf.remove, id),
-    moveIn: (photoId, journalId) => inTurn(moveIn, photoId, journalId),
-    moveOut: (id, destination) => inTurn(moveOut, id, destination),
+    list: store.list,
+    read: store.read,
+    remove: (id) => runExclusive(store.remove, id),
+    moveIn: (photoId, journalId) => runExclusive(moveIn, photoId, journalId),
+    moveOut: (id, target) => runExclusive(moveOut, id, target),
     async pick(source, limit) {
-      await notes.update({ pickingForVault: true });
-      return door
-        .holdDuring(() => camera.pick(source, limit))
-        .finally(() => notes.update({ pickingForVault: false }));
+      await launchState.update({ pickingForVault: true });
+      return access
+        .keepOpenDuring(() => camera.pick(source, limit))
+        .finally(() => launchState.update({ pickingForVault: false }));
     },
-    add: (plain, { id, createdAt }) =>
-      inTurn(async () => {
-        if (await shelf.readWhole(id)) return false;
-        await shelf.put(id, plain, { createdAt });
-        return true;
+    restorePhoto: (id, plain, details) =>
+      runExclusive(async () => {
+        if (await store.readBothSizes(id)) return;
+        await store.write(id, plain, details);
+        if (details.sourceId) await hidePhotos(core, [details.sourceId]);
       }),
-    async enterCode(typed) {
-      await keys.takeCode(typed);
-      await sealUnderAccountKey();
+    async enterCode(enteredCode) {
+      await keys.recoverKey(enteredCode);
+      await resealUnderAccountKey();
     },
     start() {
-      core.onClose(records.subscribe(follow));
-      return importRecovered();
+      core.onClose(records.subscribe(onRecordsWritten));
+      return importRecoveredPictures();
     },
-    catchUp: () => inTurn(finishMoves).then(sealUnderAccountKey),
+    catchUp: () => runExclusive(finishInterruptedMoves).then(resealUnderAccountKey),
   };
 }

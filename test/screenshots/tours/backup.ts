@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { signIn } from '../../browser/support/linking';
 import { jpeg } from '../../browser/support/pictures';
+import { choosePin } from '../../browser/support/pin';
 
 const BACKUP = path.join(__dirname, '../../fixtures/backup/format-1.zip');
 
@@ -15,20 +16,24 @@ export default async function ({ open, stop, cloud }) {
   await phone.pick('Choose a backup', BACKUP);
   await phone.sees('Restore this backup?');
   await stop(phone, 'review');
-  await phone.tap('1 vault photo', 'Restore');
+  await phone.tap('Restore');
+  await choosePin(phone);
   await phone.sees('came back');
   await stop(phone, 'restored');
 
   await phone.tap('Open your journal', 'Settings', 'Delete all data');
   await stop(phone, 'delete');
-  await phone.set({ offline: true });
   await phone.fill({ 'Type DELETE to confirm': 'DELETE' });
+  await phone.control('Delete all data').scrollIntoViewIfNeeded();
+  await stop(phone, 'delete-confirmed');
+  await phone.set({ offline: true });
   await phone.tap('Delete all data');
   await phone.sees('Wipe only this phone?');
   await stop(phone, 'delete-offline');
   await phone.set({ offline: false });
 
   await phone.tap('Cancel', 'Export a copy');
+  await phone.sees('Include vault photos');
   await stop(phone, 'export');
   // Checksums that slow down and then stall hold the export part-way.
   await phone.page.evaluate(() => {

@@ -9,8 +9,7 @@ export default async function ({ open, stop }) {
   await phone.tap('Erase last digit', 'Erase last digit');
   await choosePin(phone);
   await phone.tap('Face or fingerprint');
-  await enterPin(phone);
-  await phone.sees('Change PIN');
+  await phone.page.getByRole('switch', { name: 'Face or fingerprint', checked: true }).waitFor();
   await stop(phone, 'on');
   await phone.set({ presence: 'inactive' });
   await stop(phone, 'cover');

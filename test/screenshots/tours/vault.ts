@@ -27,10 +27,11 @@ export default async function ({ open, stop, cloud }) {
   for (const scene of SCENES) {
     await phone.tap('Move to vault');
     if (scene === SCENES[0]) await stop(phone, 'move-in');
-    await phone.tap('Move to vault');
+    await phone.tap('Move photo');
   }
   await phone.tap('Back');
   const email = await signIn(phone, cloud);
+  await phone.launch();
   await phone.tap('Settings', 'Vault');
   await stop(phone, 'locked');
   await enterPin(phone);
@@ -56,6 +57,6 @@ export default async function ({ open, stop, cloud }) {
   await stop(second, 'enter-code');
   await second.tap('Lost your code?');
   await stop(second, 'lost-code');
-  await second.tap('Cancel', 'Not now');
+  await second.tap('Close', 'Not now');
   await stop(second, 'sealed');
 }

@@ -1,5 +1,5 @@
-// A record as a card of the exported page. It follows from the kind's declaration, and any field that
-// the declaration doesn't mention becomes a chip, so a new field or kind needs nothing here.
+// The view model of a record on the exported page. It follows from the kind's declaration, and any
+// field that the declaration doesn't mention becomes a chip, so a new field or kind needs nothing here.
 import { localDay } from '@/domain/days';
 import type { Formats } from '@/domain/formats';
 import { questionById } from '@/domain/game/questions';
@@ -17,8 +17,8 @@ export interface PagePhoto {
 }
 
 export interface PageCard {
-  /** Cards run from the highest to the lowest. */
-  order: string;
+  /** Cards are sorted by it, descending. */
+  sortKey: string;
   when: string;
   headline: string;
   lines?: string[];
@@ -30,83 +30,96 @@ export interface PageCard {
 export interface PageContext {
   formats: Formats;
   locale: string;
-  /** What each seat and record id of the journal is called. */
+  /** The display name of each seat and record id in the journal. */
   names: Map<string, string>;
-  photosFor(ids: string[]): PagePhoto[];
+  findPhotos(ids: string[]): PagePhoto[];
 }
 
-const DAY_OR_MOMENT = /^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/;
+type RecordData = Record<string, unknown>;
 
-const spending = kinds.dateLog.schema.pick({ spent: true, currency: true });
+const DAY_OR_INSTANT = /^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/;
+const OMITTED_FIELDS = ['currency', 'doneAt', 'originId'];
 
-/** Fields that read badly as "Label: value". */
-const PHRASES: Record<string, (data: Record<string, unknown>, locale: string) => string> = {
-  spent: (data, locale) => {
-    const money = spending.safeParse(data).data;
-    return (money && formatSpent(money, locale)) ?? '';
-  },
-  currency: () => '',
-  feeling: ({ feeling }) => `Felt ${feeling} of 5`,
-  status: ({ status }) => capitalised(`${status}`),
-  kind: ({ kind }) => capitalised(`${kind}`),
-  doneAt: () => '',
-  originId: () => '',
-};
+const spendingSchema = kinds.dateLog.schema.pick({ spent: true, currency: true });
 
-function chipFor(key: string, value: unknown, { formats, names }: PageContext): string {
-  const words = key.replace(/Id$/, '').replace(/[A-Z]/g, ' $&');
-  const label = capitalised(words.toLowerCase());
+/** For fields that read badly as "Label: value". */
+const FIELD_FORMATTERS = new Map<string, (data: RecordData, context: PageContext) => string>([
+  [
+    'spent',
+    (data, { locale }) => {
+      const spending = spendingSchema.safeParse(data).data;
+      return (spending && formatSpent(spending, locale)) ?? '';
+    },
+  ],
+  ['authorId', ({ authorId }, { names }) => `Added by ${names.get(`${authorId}`) ?? 'one of you'}`],
+  ['personId', ({ personId }, { names }) => `With ${names.get(`${personId}`) ?? 'Unknown person'}`],
+  ['endDate', ({ endDate }, { formats }) => `Until ${formats.shortDay(`${endDate}`)}`],
+  ['feeling', ({ feeling }) => `Felt ${feeling} of 5`],
+  ['status', ({ status }) => capitalised(`${status}`)],
+  ['kind', ({ kind }) => capitalised(`${kind}`)],
+]);
+
+/** Returns an empty string for a field that has no chip. */
+function formatField(name: string, data: RecordData, context: PageContext): string {
+  const value = data[name];
+  if (value === null || OMITTED_FIELDS.includes(name)) return '';
+  const formatter = FIELD_FORMATTERS.get(name);
+  if (formatter) return formatter(data, context);
+  const label = capitalised(name.replace(/[A-Z]/g, ' $&').toLowerCase());
   if (value === true) return label;
   if (typeof value === 'number') return `${label}: ${value}`;
   if (typeof value !== 'string' || value === '') return '';
-  if (key.endsWith('Id')) return `${label}: ${names.get(value) ?? 'Unknown'}`;
-  if (!DAY_OR_MOMENT.test(value) || Number.isNaN(Date.parse(value))) return `${label}: ${value}`;
-  return `${label}: ${formats.shortDay(value.includes('T') ? localDay(value) : value)}`;
+  if (!DAY_OR_INSTANT.test(value) || Number.isNaN(Date.parse(value))) return `${label}: ${value}`;
+  return `${label}: ${context.formats.shortDay(value.includes('T') ? localDay(value) : value)}`;
 }
 
-export function recordCard(kind: Kind, data: object, context: PageContext): PageCard {
-  const { formats, photosFor } = context;
+export function buildRecordCard(kind: Kind, data: object, context: PageContext): PageCard {
+  const { formats, findPhotos } = context;
   const rules = rulesOf(kind);
   const when = rules.when?.(data) ?? '';
   const headline = rules.headline?.(data) ?? capitalised(rules.noun);
   const lines = (rules.details?.(data) ?? []).filter(Boolean);
-  const shown = new Set<unknown>([when, headline, ...lines]);
+  const shownValues = new Set<unknown>([when, headline, ...lines]);
   const chips = Object.entries(data)
-    .filter(([, value]) => !shown.has(value))
-    .map(([key, value]) =>
-      Object.hasOwn(PHRASES, key)
-        ? PHRASES[key]?.({ ...data }, context.locale)
-        : chipFor(key, value, context),
-    );
+    .filter(([, value]) => !shownValues.has(value))
+    .map(([name]) => formatField(name, { ...data }, context))
+    .filter(Boolean);
+  const isRoute = kind === 'trip' && lines.length > 0;
   return {
-    order: when,
+    sortKey: when,
     when: when && (when.includes('T') ? formats.moment(when) : formats.day(when)),
     headline,
-    lines,
-    chips: chips.flatMap((chip) => chip || []),
-    photos: photosFor(photoIdsOf({ kind, data })),
+    lines: isRoute ? [lines.join('\u00a0→ ')] : lines,
+    chips,
+    photos: findPhotos(photoIdsOf({ kind, data })),
   };
 }
 
-/** Only the rounds that have been revealed. */
-export function roundCards(records: Revision[], { formats, names }: PageContext): PageCard[] {
-  const byId = <K extends Kind>(kind: K) =>
-    new Map(records.flatMap((r) => (r.kind === kind ? [[r.id, r.data as DataOf<K>]] : [])));
-  const [answers, marks] = [byId('gameAnswer'), byId('gameMark')];
+/** One card for each revealed round. */
+export function buildRoundCards(records: Revision[], { formats, names }: PageContext): PageCard[] {
+  const indexById = <K extends Kind>(kind: K) =>
+    new Map(
+      records
+        .filter((record) => record.kind === kind)
+        .map(({ id, data }) => [id, data as DataOf<K>]),
+    );
+  const answers = indexById('gameAnswer');
+  const marks = indexById('gameMark');
   return [...answers.values()]
     .filter(({ date, seat }) => seat === 'owner' && answers.has(gameRecordId(date, 'partner')))
     .map(({ date, questionId }) => ({
-      order: date,
+      sortKey: date,
       when: formats.day(date),
       headline: questionById(questionId).text,
       quotes: SEATS.map((seat) => {
-        const [own, other] = [gameRecordId(date, seat), gameRecordId(date, otherSeat(seat))];
-        const verdict = marks.get(own)?.matched ? ' A\u00a0match!' : '';
+        const ownId = gameRecordId(date, seat);
+        const otherId = gameRecordId(date, otherSeat(seat));
+        const matchSuffix = marks.get(ownId)?.matched ? ' A\u00a0match!' : '';
         return {
           tone: seatTone[seat],
           name: names.get(seat) ?? '',
-          answer: answers.get(own)?.answer ?? '',
-          guess: `${names.get(otherSeat(seat))} guessed “${answers.get(other)?.guess}”.${verdict}`,
+          answer: answers.get(ownId)?.answer ?? '',
+          guess: `${names.get(otherSeat(seat))} guessed “${answers.get(otherId)?.guess}”.${matchSuffix}`,
         };
       }),
     }));

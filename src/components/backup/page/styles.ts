@@ -33,8 +33,8 @@ h2 { font-size: 29px; font-weight: 600; line-height: 1.2; letter-spacing: -.03em
 h4 { font-size: 19px; font-weight: 600; line-height: 1.3; letter-spacing: -.02em }
 .overline { color: var(--soft); font-size: 12px; font-weight: 600; letter-spacing: .11em; text-transform: uppercase }
 .line { white-space: pre-wrap }
-.words { display: grid; gap: 6px; padding: 14px; align-content: start }
-.words > p:not(.counter) { color: var(--soft) }
+.body { display: grid; gap: 6px; padding: 14px; align-content: start }
+.body > p:not(.counter) { color: var(--soft) }
 ul { display: flex; flex-wrap: wrap; gap: 6px; margin-top: 6px; padding: 0; list-style: none }
 li { padding: 3px 10px; border-radius: ${radius.tile}px; background: var(--chip); font-size: 13px; font-weight: 500 }
 
@@ -44,8 +44,7 @@ li { padding: 3px 10px; border-radius: ${radius.tile}px; background: var(--chip)
   background: var(--card); box-shadow: var(--shadow);
 }
 article { display: grid; gap: 6px; grid-template-columns: repeat(4, 1fr); align-content: start }
-article > a { order: 1 }
-article > a:first-child, article > .words { order: 0; grid-column: 1 / -1 }
+article > a:first-child, article > .body { grid-column: 1 / -1 }
 article img, .vault img { aspect-ratio: 1; border-radius: ${radius.field}px }
 article > a:first-child img { aspect-ratio: 4 / 3; border-radius: ${radius.photo}px }
 .cards:has(img) article:not(:has(img)) { align-content: center; background: linear-gradient(160deg, var(--blush), var(--card)) }
@@ -57,7 +56,8 @@ blockquote p { color: var(--text) }
 .hero { display: flex; flex-wrap: wrap; align-items: center; border-radius: ${radius.panel}px }
 .hero > * { flex: 1 1 380px }
 .hero > img { width: 380px; aspect-ratio: 4 / 3; border-radius: ${radius.card}px }
-.hero .words { padding: clamp(16px, 4vw, 40px) }
+.hero .body { padding: clamp(16px, 4vw, 40px) }
+.hero p { text-wrap: balance }
 .hero ul { margin-top: 16px; gap: 8px }
 .hero li { padding: 0; border-radius: ${radius.pill}px; background: var(--control); font-size: 14px }
 .hero a { display: block; padding: 12px 16px }

@@ -6,7 +6,7 @@ export const PARTS = {
 
   card: `<article class="card">
 {{#photos}}{{>photo}}{{/photos}}
-<div class="words">
+<div class="body">
 {{#when}}<p class="overline">{{.}}</p>{{/when}}
 <h4 dir="auto">{{headline}}</h4>
 {{#lines}}<p class="line" dir="auto">{{.}}</p>{{/lines}}
@@ -33,7 +33,7 @@ export const PAGE = `<!doctype html>
 <section>
   <div class="card hero">
     {{#cover}}<img src="{{full}}" alt="Cover photo">{{/cover}}
-    <div class="words">
+    <div class="body">
       <p class="overline">{{label}}</p>
       <h2 dir="auto">{{title}}</h2>
       {{#counter}}<p class="counter">{{days}} <span>{{unit}}</span></p><p>{{since}}</p>{{/counter}}
@@ -41,7 +41,7 @@ export const PAGE = `<!doctype html>
     </div>
   </div>
   {{#sections}}
-  <details id="{{anchor}}"{{^folded}} open{{/folded}}>
+  <details id="{{anchor}}"{{^isCollapsed}} open{{/isCollapsed}}>
     <summary><h3 class="overline">{{name}}</h3></summary>
     <div class="cards">{{#cards}}{{>card}}{{/cards}}</div>
   </details>

@@ -153,6 +153,22 @@ describe('Couple mode', () => {
     await waitForText('First snow');
   });
 
+  test('keeps the search input mounted, and so the keyboard open, as results appear', async () => {
+    await launchApp('/search');
+    const input = await screen.findByLabelText('Search your journal');
+    fireEvent.changeText(input, 'cabin');
+    await waitForText('The cabin');
+    expect(input).toBeOnTheScreen();
+  });
+
+  test('recovers from a failed launch through the error screen', async () => {
+    AsyncStorage.multiGet.mockRejectedValueOnce(new Error('Storage is locked'));
+    await launchApp();
+    await waitForHeading('Something went wrong');
+    await pressControl('Try again');
+    await waitForText('100 days');
+  });
+
   test('announces a validation error to screen readers', async () => {
     await launchApp('/memory/edit');
     await pressControl('Save');

@@ -34,14 +34,15 @@ async function main(): Promise<void> {
   const api = await startDevApi(apiPort, inbox.smtpUrl);
 
   console.log(`
-  App          http://localhost:${appPort}
-  Two phones   http://localhost:${appPort}/studio
+  Two phones   http://localhost:${appPort}/studio   (start here; the first load builds the app)
+  One phone    http://localhost:${appPort}
   API          ${api?.url ?? 'not running'}
   Mail inbox   ${inboxUrl}
 `);
   const expo = runExpo(['start', '--port', String(appPort)], __dirname, {
     EXPO_PUBLIC_API_URL: process.env.EXPO_PUBLIC_API_URL ?? `http://127.0.0.1:${apiPort}`,
-    EXPO_PUBLIC_INBOX_URL: inboxUrl,
+    // Without it, the studio says that there is no sync server.
+    EXPO_PUBLIC_INBOX_URL: api ? inboxUrl : '',
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
   const [code] = await once(expo, 'exit');

@@ -3,12 +3,15 @@ import { useStore } from 'zustand';
 import { App } from '@/App';
 import type { Seed } from '../sample/seed';
 import { controls } from './controls';
+import { isolateFrameHistory } from './frameHistory';
 import { browserServices } from './services';
 
 const Studio = lazy(() => import('../studio/Studio'));
 
 // The API through which browser tests and benchmarks control the simulated phone.
 Object.assign(window, { phone: { controls, services: browserServices, seedJournal } });
+
+if (window.frameElement) isolateFrameHistory();
 
 export function BrowserRoot(): ReactNode {
   return window.location.pathname === '/studio' ? <Studio /> : <Phone />;

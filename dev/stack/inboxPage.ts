@@ -3,22 +3,19 @@ import { createServer } from 'node:http';
 import escapeHtml from 'escape-html';
 import type { Inbox, Mail } from './inbox';
 
-const entry = ({ to, subject, code = '', receivedAt }: Mail): string =>
-  `<li><b>${code}</b> ${escapeHtml(to)}<small>${escapeHtml(subject)} · ${new Date(receivedAt).toLocaleTimeString()}</small></li>`;
+const entry = ({ to, code = '', receivedAt }: Mail): string =>
+  `<li><b>${code}</b> <span>${escapeHtml(to)}<br>${new Date(receivedAt).toLocaleTimeString()}</span></li>`;
 
 const page = (mails: Mail[]): string => `<!doctype html>
 <html lang="en">
 <meta charset="utf-8">
 <title>Fondays inbox</title>
 <style>
-  :root { color-scheme: light dark; font: 14px system-ui, sans-serif }
-  h1 { font-size: 16px }
-  ul { padding: 0; list-style: none }
-  li { padding: 10px 0; border-top: 1px solid #8884; overflow-wrap: anywhere }
-  b, small { display: block }
-  b { font-size: 22px; letter-spacing: 2px; user-select: all }
+  :root { color-scheme: light dark; font: 12px/16px system-ui, sans-serif }
+  body, ul { margin: 0; padding: 0 }
+  li { display: flex; align-items: center; gap: 12px; padding: 8px 0; border-top: 1px solid #8884; overflow-wrap: anywhere }
+  b { flex: none; font-size: 20px; letter-spacing: 1px; user-select: all }
 </style>
-<h1>Inbox</h1>
 <ul>${mails.map(entry).join('') || '<li>Sign-in codes show up here.</li>'}</ul>
 <script>
   setInterval(async () => {

@@ -1,21 +1,14 @@
-import { useFonts } from 'expo-font';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { useStore } from 'zustand';
 import { WidgetPicture } from '@/components/glance/WidgetPicture';
 import { DAY_MS, localDay, localTime, MINUTE_MS } from '@/domain/days';
 import { WIDGET_NAMES } from '@/domain/glance/catalogue';
 import { widgetFace } from '@/domain/glance/faces';
-import { fontFiles } from '@/theme/fonts';
-import { darkTheme, lightTheme } from '@/theme/tokens';
-import { ThemeContext } from '@/theme/useTheme';
-import { outsideOf } from '../browser/glance';
+import type { StudioPhone } from './phones';
 
 /** The widgets and pending reminders, from what the app last handed to the phone. */
-export function GlancePanel({ phone }: { phone: string }): ReactNode {
-  useFonts(fontFiles);
-  const [outside] = useState(() => outsideOf(phone));
-  const { snapshot, reminders } = useStore(outside);
+export function GlancePanel({ glance }: StudioPhone): ReactNode {
+  const { snapshot, reminders } = useStore(glance);
   const [daysLater, setDaysLater] = useState(0);
   const [now, setNow] = useState(Date.now);
   useEffect(() => {
@@ -24,11 +17,11 @@ export function GlancePanel({ phone }: { phone: string }): ReactNode {
   }, []);
 
   return (
-    <ThemeContext value={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
-      <fieldset>
-        <legend>Widgets</legend>
+    <>
+      <section className="card">
+        <h2>Widgets</h2>
         <label>
-          Days with the app closed: {daysLater}
+          Days ahead: {daysLater}
           <input
             type="range"
             max={30}
@@ -37,30 +30,25 @@ export function GlancePanel({ phone }: { phone: string }): ReactNode {
           />
         </label>
         {WIDGET_NAMES.map((name) => (
-          <div key={name} style={{ display: 'flex', minWidth: 0 }}>
+          <div key={name} className="row">
             <WidgetPicture
               name={name}
               face={widgetFace(name, snapshot, now + daysLater * DAY_MS)}
             />
           </div>
         ))}
-      </fieldset>
-      <details>
-        <summary>Pending reminders: {reminders.length}</summary>
+      </section>
+      <section className="card">
+        <h2>Pending reminders</h2>
+        <p>{reminders.length > 0 ? 'Click one to open it.' : 'None are scheduled.'}</p>
         {reminders.map(({ id, at, title, body, path }) => (
-          <button
-            key={id}
-            style={{ width: '100%', marginTop: 4, textAlign: 'left', overflowWrap: 'anywhere' }}
-            onClick={() => outside.setState({ tapped: path })}
-          >
+          <button key={id} className="reminder" onClick={() => glance.setState({ tapped: path })}>
             {localDay(at)} {localTime(at)}
-            <br />
             <b>{title}</b>
-            <br />
             {body}
           </button>
         ))}
-      </details>
-    </ThemeContext>
+      </section>
+    </>
   );
 }

@@ -1,133 +1,134 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
+import { planName } from '@/components/paywall/products';
 import { NO_ENTITLEMENT } from '@/domain/entitlement';
+import { capitalised } from '@/domain/text';
 import { PERMISSIONS } from '@/services/device/permissions';
-import { activityOf } from '../browser/activity';
-import { BIOMETRIC_OUTCOMES, controlsOf } from '../browser/controls';
-import { expired, purchased, STORE_BEHAVIOURS } from '../sandboxStore';
+import type { Controls } from '../browser/controls';
+import { expired, purchased } from '../sandboxStore';
 import { GlancePanel } from './GlancePanel';
+import { Select, Switch } from './inputs';
+import type { StudioPhone } from './phones';
 
-export function PhonePanel({ phone }: { phone: string }): ReactNode {
-  const [{ controls, activity }] = useState(() => ({
-    controls: controlsOf(phone),
-    activity: activityOf(phone),
-  }));
-  const state = useStore(controls);
-  const { lines } = useStore(activity);
-  const set = controls.setState;
-  const replace = (change: Partial<typeof state>) =>
-    confirm(`Replace all that is on phone ${phone}?`) && set(change);
-
+/** Everything that can be changed or observed on one phone. */
+export function PhonePanel({ phone }: { phone: StudioPhone }): ReactNode {
   return (
-    <aside aria-label={`Controls of phone ${phone}`}>
-      <h2>Phone {phone}</h2>
-      <button onClick={() => replace({ seed: { sample: true }, purchase: purchased('yearly') })}>
+    <>
+      <DataControls {...phone} />
+      <StoreControls {...phone} />
+      <DeviceControls {...phone} />
+      <PermissionControls {...phone} />
+      <ActivityLog {...phone} />
+      <GlancePanel {...phone} />
+    </>
+  );
+}
+
+function DataControls({ name, controls }: StudioPhone): ReactNode {
+  function replaceData(change: Partial<Controls>): void {
+    if (confirm(`Replace everything on phone ${name}?`)) controls.setState(change);
+  }
+  return (
+    <section className="card">
+      <h2>Data</h2>
+      <button
+        onClick={() => replaceData({ seed: { sample: true }, purchase: purchased('yearly') })}
+      >
         Load the sample journal
       </button>
-      <button onClick={() => replace({ seed: {}, purchase: NO_ENTITLEMENT })}>Fresh install</button>
-      <fieldset>
-        <legend>Sandbox store</legend>
-        <Choice
-          label="Store"
-          options={STORE_BEHAVIOURS}
-          value={state.store}
-          onChange={(store) => set({ store })}
-        />
+      <button onClick={() => replaceData({ seed: {}, purchase: NO_ENTITLEMENT })}>
+        Reset to a fresh install
+      </button>
+    </section>
+  );
+}
+
+function StoreControls({ controls }: StudioPhone): ReactNode {
+  const { store, purchase } = useStore(controls);
+  return (
+    <section className="card">
+      <h2>Sandbox store</h2>
+      <Select
+        label="The store"
+        options={{ sell: 'Sells', cancel: 'Cancels', unreachable: 'Is unreachable' }}
+        value={store}
+        onChange={(store) => controls.setState({ store })}
+      />
+      <div className="row">
+        Purchase: {planName(purchase)}
         <button
-          disabled={!state.purchase.active}
-          onClick={() => set({ purchase: expired(state.purchase) })}
+          disabled={!purchase.active}
+          onClick={() => controls.setState({ purchase: expired(purchase) })}
         >
-          Expire the purchase
+          Expire
         </button>
-      </fieldset>
-      <fieldset>
-        <legend>Phone</legend>
-        <button onClick={() => window.open('/', phone)}>Relaunch the app</button>
-        <Check label="Offline" checked={state.offline} onChange={(offline) => set({ offline })} />
-        <Check
-          label="Disk full"
-          checked={state.diskFull}
-          onChange={(diskFull) => set({ diskFull })}
-        />
-        <Choice
-          label="App is"
-          options={['active', 'inactive', 'background']}
-          value={state.presence}
-          onChange={(presence) => set({ presence })}
-        />
-        <Choice
-          label="Biometrics"
-          options={BIOMETRIC_OUTCOMES}
-          value={state.biometrics}
-          onChange={(biometrics) => set({ biometrics })}
-        />
-        {PERMISSIONS.map((permission) => (
-          <Check
+      </div>
+      <p>The app notices an expiry when it is relaunched.</p>
+    </section>
+  );
+}
+
+function DeviceControls({ controls }: StudioPhone): ReactNode {
+  const { presence, biometrics, diskFull } = useStore(controls);
+  return (
+    <section className="card">
+      <h2>Device</h2>
+      <Select
+        label="The app is"
+        options={{
+          active: 'On screen',
+          inactive: 'In the switcher',
+          background: 'In the background',
+        }}
+        value={presence}
+        onChange={(presence) => controls.setState({ presence })}
+      />
+      <Select
+        label="Biometrics"
+        options={{ pass: 'Pass', fail: 'Fail', absent: 'Not set up' }}
+        value={biometrics}
+        onChange={(biometrics) => controls.setState({ biometrics })}
+      />
+      <Switch
+        label="Disk full"
+        checked={diskFull}
+        onChange={(diskFull) => controls.setState({ diskFull })}
+      />
+    </section>
+  );
+}
+
+function PermissionControls({ controls }: StudioPhone): ReactNode {
+  const { denied } = useStore(controls);
+  return (
+    <section className="card">
+      <h2>Permissions</h2>
+      {PERMISSIONS.map((permission) => {
+        const others = denied.filter((other) => other !== permission);
+        return (
+          <Switch
             key={permission}
-            label={`Deny ${permission}`}
-            checked={state.denied.includes(permission)}
-            onChange={(deny) =>
-              set({
-                denied: deny
-                  ? [...state.denied, permission]
-                  : state.denied.filter((other) => other !== permission),
-              })
+            label={capitalised(permission)}
+            checked={!denied.includes(permission)}
+            onChange={(isAllowed) =>
+              controls.setState({ denied: isAllowed ? others : [...others, permission] })
             }
           />
-        ))}
-      </fieldset>
-      <GlancePanel phone={phone} />
-      <ol reversed>
-        {lines.map((line, index) => (
-          <li key={index}>{line}</li>
-        ))}
-      </ol>
-    </aside>
+        );
+      })}
+    </section>
   );
 }
 
-function Check({
-  label,
-  checked,
-  onChange,
-}: {
-  label: string;
-  checked: boolean;
-  onChange(checked: boolean): void;
-}): ReactNode {
+function ActivityLog({ activity }: StudioPhone): ReactNode {
+  const { lines } = useStore(activity);
   return (
-    <label>
-      <input
-        type="checkbox"
-        checked={checked}
-        onChange={({ target }) => onChange(target.checked)}
-      />{' '}
-      {label}
-    </label>
-  );
-}
-
-interface ChoiceProps<Value> {
-  label: string;
-  options: readonly Value[];
-  value: Value;
-  onChange(value: Value): void;
-}
-
-function Choice<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>): ReactNode {
-  return (
-    <label>
-      {label}{' '}
-      <select value={value} onChange={({ target }) => onChange(target.value as Value)}>
-        {options.map((option) => (
-          <option key={option}>{option}</option>
-        ))}
-      </select>
-    </label>
+    <section className="card">
+      <h2>Handed to the phone</h2>
+      {lines.length === 0 && <p>Shared text and opened links show up here.</p>}
+      {lines.map((line, index) => (
+        <div key={index}>{line}</div>
+      ))}
+    </section>
   );
 }

@@ -59,6 +59,17 @@ test('the start day is day 1 and no anniversary', () => {
   ]);
 });
 
+test('every 100th day of the coming year is listed', () => {
+  const occasions = comingOccasions('2026-01-01', [], '2026-04-01');
+  expect(occasions.map(({ id }) => id)).toEqual([
+    'day-100',
+    'day-200',
+    'day-300',
+    'anniversary',
+    'day-400',
+  ]);
+});
+
 test('a one-off day passes, and a yearly one in the future first comes on its own date', () => {
   expect(
     next('specialDay', '2020-01-01', yearly('2026-05-01', false), '2026-05-02'),

@@ -3,6 +3,7 @@ import type { Entry } from './records/record';
 import { compareText, counted } from './text';
 
 const MILESTONE_STEP_DAYS = 100;
+const MAX_MILESTONES_PER_YEAR = 4;
 export const OCCASIONS_IN_VIEW = 3;
 
 /** The next time that a stored special day or an automatic milestone comes round. */
@@ -21,7 +22,7 @@ function yearsToNextReturn(first: Day, today: Day): number {
   return plusYears(first, years) < today ? years + 1 : years;
 }
 
-/** Each special day still to come, the next anniversary and the next 100th days, soonest first. */
+/** Each special day still to come, the next anniversary and a year's 100th days, soonest first. */
 export function comingOccasions(
   startDate: Day,
   specialDays: readonly Pick<Entry<'specialDay'>, 'id' | 'data'>[],
@@ -43,7 +44,7 @@ export function comingOccasions(
       title: `${counted(years, 'year')} together`,
       date: plusYears(startDate, years),
     },
-    ...Array.from({ length: OCCASIONS_IN_VIEW }, (_, step) => {
+    ...Array.from({ length: MAX_MILESTONES_PER_YEAR }, (_, step) => {
       const count = days + step * MILESTONE_STEP_DAYS;
       return {
         source: 'dayCount' as const,
@@ -51,7 +52,7 @@ export function comingOccasions(
         title: `${count.toLocaleString('en')}th day together`,
         date: plusDays(startDate, count - 1),
       };
-    }),
+    }).filter(({ date }) => date < plusYears(today, 1)),
   ];
   return occasions
     .filter(({ date }) => date >= today)

@@ -1,8 +1,10 @@
 import type { ReactNode } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
-import { PASTELS } from '@/theme/tokens';
-import { useTheme } from '@/theme/useTheme';
+import { artworkColors } from '@/theme/artwork';
 import { useEntrance } from './motion';
+
+const { gold, rose, violet, sky, leaf } = artworkColors;
+const COLORS = [gold, rose, violet, sky, leaf];
 
 // Turning by the golden angle spreads the pieces evenly with no pattern to be seen.
 const GOLDEN_ANGLE = 2.39996;
@@ -12,29 +14,27 @@ const PIECES = Array.from({ length: 30 }, (_, index) => {
     x: Math.cos(index * GOLDEN_ANGLE) * reach,
     y: Math.sin(index * GOLDEN_ANGLE) * reach * 0.7,
     turn: `${(index % 2 ? -1 : 1) * (180 + index * 17)}deg`,
-    tone: PASTELS[index % PASTELS.length] ?? 'blush',
+    backgroundColor: COLORS[index % COLORS.length],
   };
 });
 
 /** One small burst over its parent, on mount. */
 export function Confetti(): ReactNode {
-  const { tones } = useTheme();
   const progress = useEntrance(2200, 200);
   const opacity = progress.interpolate({
     inputRange: [0, 0.05, 0.9, 1],
-    outputRange: [0, 0.8, 0.8, 0],
+    outputRange: [0, 1, 1, 0],
   });
   const between = (outputRange: number[] | string[]) =>
     progress.interpolate({ inputRange: [0, 1], outputRange });
   return (
     <View aria-hidden style={styles.burst}>
-      {PIECES.map(({ x, y, turn, tone }) => {
+      {PIECES.map(({ x, y, turn, backgroundColor }) => {
         const transform = [
           { translateX: between([0, x]) },
           { translateY: between([0, y]) },
           { rotate: between(['0deg', turn]) },
         ];
-        const backgroundColor = tones[tone].text;
         return (
           <Animated.View
             key={turn}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
-import { radius } from '@/theme/tokens';
+import { radius, type Tone } from '@/theme/tokens';
 import { themedStyles, useTheme } from '@/theme/useTheme';
 import { Column } from './layout';
 
@@ -16,12 +16,15 @@ export function ProgressBar({
   label,
   done,
   total,
+  tone = 'lilac',
 }: {
   label: string;
   done: number;
   total: number;
+  tone?: Tone;
 }): ReactNode {
   const styles = useStyles();
+  const backgroundColor = useTheme().tones[tone].text;
   const percent = total > 0 ? Math.round((100 * done) / total) : 0;
   return (
     <View
@@ -33,12 +36,12 @@ export function ProgressBar({
       aria-valuenow={percent}
       style={styles.track}
     >
-      <View style={[styles.bar, { width: `${percent}%` }]} />
+      <View style={[styles.bar, { width: `${percent}%`, backgroundColor }]} />
     </View>
   );
 }
 
 const useStyles = themedStyles((theme) => ({
   track: { height: 8, borderRadius: radius.pill, backgroundColor: theme.hairline },
-  bar: { height: 8, borderRadius: radius.pill, backgroundColor: theme.tones.lilac.text },
+  bar: { height: 8, borderRadius: radius.pill },
 }));

@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { COUPLE } from './support/phone';
+import { COUPLE, PROFILE } from './support/phone';
 import { jpeg } from './support/pictures';
 
 test('Acceptance 1: a start date 99 days back shows "100 days" and a milestone today', async ({
@@ -19,6 +19,17 @@ test('Acceptance 1: a start date 99 days back shows "100 days" and a milestone t
 
   await phone.launch();
   await phone.sees(/^100 days$/);
+});
+
+test('set-up previews the counter', async ({ openPhone }) => {
+  const phone = await openPhone({ now: '2027-01-07T10:00Z', path: '/start-couple' });
+  await phone.fill({ 'Start date': '2026-09-30', 'Your name': 'Alex' });
+  await phone.sees(/^100 days$/, 'Alex & You');
+});
+
+test("set-up knows a Single user's name", async ({ openPhone }) => {
+  const phone = await openPhone({ seed: { profile: PROFILE }, path: '/start-couple' });
+  await expect(phone.field('Your name')).toHaveValue('Alex');
 });
 
 test('the counter and countdowns move on at local midnight', async ({ openPhone }) => {

@@ -59,6 +59,27 @@ test('an invite link works from a cold start, and only while it is wanted', asyn
   await partner.sees("You're linked with Alex");
 });
 
+test('an invited partner who went through set-up joins from the paywall, without paying', async ({
+  openPhone,
+  cloud,
+}) => {
+  const [owner, partner] = await Promise.all([
+    openPhone({ cloud, seed: { couple: COUPLE } }),
+    openPhone({ cloud }),
+  ]);
+  await signIn(owner, cloud);
+  await partner.tap('Couple');
+  await partner.fill({ 'Start date': '2021-01-01', 'Your name': 'Sammy', "Partner's name": 'Al' });
+  await partner.tap('Continue');
+  await partner.sees('Unlock Fondays');
+
+  await join(partner, cloud, await invite(owner));
+
+  await partner.sees('Alex & Sam');
+  await partner.tap('Memories', 'Add memory');
+  await partner.sees('New memory');
+});
+
 for (const answer of ['Bring in', 'Keep as a past journal']) {
   test(`joining with a journal of one's own: ${answer}`, async ({ openPhone, cloud }) => {
     const own = {

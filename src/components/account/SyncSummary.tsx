@@ -50,13 +50,15 @@ function Traffic(): ReactNode {
   });
   return (
     <>
-      <Figures
-        items={[
-          figure(waiting, 'change', 'waiting'),
-          figure(toUpload, 'photo', 'to send'),
-          figure(toDownload, 'photo', 'to fetch'),
-        ]}
-      />
+      {waiting + toUpload + toDownload > 0 && (
+        <Figures
+          items={[
+            figure(waiting, 'change', 'waiting'),
+            figure(toUpload, 'photo', 'to send'),
+            figure(toDownload, 'photo', 'to fetch'),
+          ]}
+        />
+      )}
       {toUpload + toDownload > 0 && <PhotoProgress left={toUpload + toDownload} />}
       {problem ? <Notice tone="cream" message={problem} /> : null}
       <Button

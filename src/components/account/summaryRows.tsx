@@ -1,13 +1,10 @@
 // The ways in to sync and linking, each saying how things stand.
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useJournal } from '@/state/journalHooks';
-import { ListGroup, ListRow } from '@/ui/ListRow';
-import { Section } from '@/ui/Section';
+import { ListRow } from '@/ui/ListRow';
 import { useLink } from '../partner/useLink';
+import { openPartnerLink } from './places';
 import { useSyncLook } from './words';
-
-const openPartnerLink = () => router.navigate('/settings/partner');
 
 export function SyncRow(): ReactNode {
   return (
@@ -39,26 +36,5 @@ export function PartnerRow(): ReactNode {
       tone="lilac"
       onPress={openPartnerLink}
     />
-  );
-}
-
-/** For the foot of Home, until a partner is linked. */
-export function InvitePrompt(): ReactNode {
-  const link = useLink();
-  if (useJournal().readOnly || !link || link.linkState === 'linked') return null;
-  const isWaiting = link.linkState === 'invited' && !link.hasExpired;
-  return (
-    <Section title="Together">
-      <ListGroup>
-        <ListRow
-          title={`${isWaiting ? 'Waiting for' : 'Invite'} ${link.partner}`}
-          detail={isWaiting ? 'Your invite is ready to share' : 'One journal, on both your phones'}
-          lines={2}
-          icon="paper-plane-outline"
-          tone="lilac"
-          onPress={openPartnerLink}
-        />
-      </ListGroup>
-    </Section>
   );
 }

@@ -4,6 +4,8 @@ import { useEffect, useRef } from 'react';
 import { openSignIn } from './places';
 import { useAccount } from './useAccount';
 
+const EDITOR_PATH = /\/(edit|answer)$/;
+
 /** Goes back to an invite whose sign-in was cut short, or ended in a change of account. */
 export function useHeldInvite(): void {
   const heldAtLaunch = useRef(useAccount('heldInvite'));
@@ -23,7 +25,7 @@ export function useReturnToSignIn(): void {
   const hasBeenTold = useRef(isSignedOut);
   const path = usePathname();
   useEffect(() => {
-    if (path === '/' || path.endsWith('/edit')) return;
+    if (path === '/' || EDITOR_PATH.test(path)) return;
     if (isSignedOut && !hasBeenTold.current) openSignIn();
     hasBeenTold.current = isSignedOut;
   }, [isSignedOut, path]);

@@ -1,5 +1,11 @@
 import { useMemo, type ReactNode } from 'react';
-import { daysStillOpen, playedRounds, scoreOf, streakOf } from '@/domain/game/history';
+import {
+  daysStillOpen,
+  findUnmarkedDays,
+  playedRounds,
+  scoreOf,
+  streakOf,
+} from '@/domain/game/history';
 import { membershipIn } from '@/domain/sync/standing';
 import { counted } from '@/domain/text';
 import { useApp, useToday } from '@/state/hooks';
@@ -28,11 +34,16 @@ export function GameScreen(): ReactNode {
   const rounds = useMemo(() => playedRounds(answers), [answers]);
   const score = useMemo(() => scoreOf(marks), [marks]);
   const streak = useMemo(() => streakOf(rounds, today), [rounds, today]);
-  const hasScore = marks.length > 0;
 
   const items = useMemo(() => {
     const { readOnly } = journal;
-    const open = readOnly ? [] : daysStillOpen(rounds, drafted, membershipIn(journal), today);
+    const member = membershipIn(journal);
+    const open = readOnly
+      ? []
+      : [
+          ...findUnmarkedDays(rounds, marks, member, today),
+          ...daysStillOpen(rounds, drafted, member, today),
+        ];
     const past = rounds.filter(({ id }) => (readOnly || id !== today) && !open.includes(id));
     return [
       ...(readOnly ? [] : [TODAY]),
@@ -40,15 +51,16 @@ export function GameScreen(): ReactNode {
         'Still open',
         open.map((id) => ({ id })),
       ),
-      ...titled('So far', hasScore ? [SCORE] : []),
+      ...titled('So far', marks.length > 0 ? [SCORE] : []),
       ...withMonths(past, ({ id }) => id, formats),
     ];
-  }, [journal, rounds, drafted, today, hasScore, formats]);
+  }, [journal, rounds, marks, drafted, today, formats]);
 
+  const hasFinishedRound = rounds.some(({ missing }) => !missing);
   const matches = counted(score.owner.right + score.partner.right, 'match', 'matches');
   return (
     <ListScreen
-      overline={rounds.length > 0 ? matches : 'A question a day'}
+      overline={hasFinishedRound ? matches : 'A question a day'}
       title="Game"
       loading={loading}
       items={round ? items : []}

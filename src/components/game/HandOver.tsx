@@ -4,6 +4,7 @@ import { otherSeat, type Seat } from '@/domain/journals';
 import { Button } from '@/ui/Button';
 import { Column } from '@/ui/layout';
 import { Appear } from '@/ui/motion';
+import { goBack } from '@/ui/navigation';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { Envelope } from './Envelope';
@@ -35,7 +36,10 @@ export function HandOver({ round, to, onTaken }: HandOverProps): ReactNode {
         </Text>
       </Column>
       {/* Not in the footer, where a second tap on Submit would land on it. */}
-      <Button label={`I'm ${taker.name}`} onPress={onTaken} />
+      <Column gap="xs">
+        <Button label={`I'm ${taker.name}`} onPress={onTaken} />
+        <Button label="Finish later" variant="quiet" onPress={goBack} />
+      </Column>
     </Screen>
   );
 }

@@ -43,7 +43,12 @@ export function Scoreboard({ score, streak }: ScoreboardProps): ReactNode {
                   {right.toLocaleString('en')} of {marked.toLocaleString('en')}
                 </Text>
               </Row>
-              <ProgressBar label={`Right guesses by ${name}`} done={right} total={marked} />
+              <ProgressBar
+                label={`Right guesses by ${name}`}
+                done={right}
+                total={marked}
+                tone={tone}
+              />
             </Column>
           </Row>
         );

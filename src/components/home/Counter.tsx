@@ -1,71 +1,33 @@
 import type { ReactNode } from 'react';
-import { daysTogether, localDay } from '@/domain/days';
-import { nameAt, SEATS } from '@/domain/journals';
-import { spanInWords } from '@/domain/span';
+import { View } from 'react-native';
 import { comingOccasions } from '@/domain/specialDays';
-import { useApp, useToday } from '@/state/hooks';
+import { useToday } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
-import { seatTone } from '@/theme/tokens';
-import { Card } from '@/ui/Card';
+import { space } from '@/theme/tokens';
 import { Chip } from '@/ui/Chip';
 import { Confetti } from '@/ui/Confetti';
-import { Column, Row } from '@/ui/layout';
-import { Photo } from '@/ui/Photo';
-import { Text } from '@/ui/Text';
-import { AvatarPair } from '@/ui/tiles';
+import { Row } from '@/ui/layout';
+import { CounterCard } from './CounterCard';
 import { CoverButton } from './CoverButton';
+import { DayCount } from './DayCount';
 
+/** The open journal's count, with a celebration on a milestone. */
 export function Counter(): ReactNode {
-  const { formats } = useApp();
   const today = useToday();
-  const { couple, closedAt, readOnly } = useJournal();
-  const { startDate, names, photoIds } = couple.data;
-  const [coverId] = photoIds;
-  // A past journal's count stops on the day it closed.
-  const lastDay = closedAt ? localDay(closedAt) : today;
-  const days = daysTogether(startDate, lastDay);
-  const span = spanInWords(startDate, lastDay);
-  const milestone =
-    !readOnly && comingOccasions(startDate, [], today).find(({ daysAway }) => daysAway === 0);
-
+  const { startDate, names, photoIds } = useJournal().couple.data;
+  const milestone = comingOccasions(startDate, [], today).find(({ daysAway }) => daysAway === 0);
+  const greeting = milestone?.source === 'anniversary' ? 'Happy anniversary' : 'A day to celebrate';
   return (
-    <Card hero padding="sm" gap="none">
-      {coverId ? <Photo id={coverId} size="full" ratio={2.1} label="Cover photo" inHero /> : null}
-      <Column padding="md" gap="sm">
-        <Row gap="sm">
-          <AvatarPair
-            people={SEATS.map((seat) => ({ name: nameAt(names, seat), tone: seatTone[seat] }))}
-          />
-          <Column fill>
-            <Text variant="strong">{names.join(' & ')}</Text>
-          </Column>
-          {!readOnly && <CoverButton />}
-        </Row>
-        <Text variant={days < 10_000 ? 'counter' : 'longCounter'}>
-          {days.toLocaleString('en')}
-          <Text variant="figure">{days === 1 ? ' day' : ' days'}</Text>
-        </Text>
-        <Column gap="xxs">
-          {span ? <Text variant="strong">{span}</Text> : null}
-          <Text variant="caption" soft>
-            {closedAt
-              ? `${formats.day(startDate)} to ${formats.day(lastDay)}`
-              : `Together since ${formats.day(startDate)}`}
-          </Text>
-        </Column>
+    <View>
+      <CounterCard names={names} coverId={photoIds[0]} coverButton={<CoverButton />}>
+        <DayCount startDate={startDate} />
         {milestone && (
-          <Row>
-            <Chip
-              icon="sparkles"
-              tone="blush"
-              label={
-                milestone.source === 'anniversary' ? 'Happy anniversary' : 'A day to celebrate'
-              }
-            />
+          <Row style={{ paddingTop: space.xs }}>
+            <Chip icon="sparkles" tone="blush" label={greeting} />
           </Row>
         )}
-      </Column>
+      </CounterCard>
       {milestone && <Confetti />}
-    </Card>
+    </View>
   );
 }

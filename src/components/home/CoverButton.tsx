@@ -33,6 +33,8 @@ export function CoverButton(): ReactNode {
     <IconButton
       label={hasCover ? 'Change cover photo' : 'Add cover photo'}
       icon="image-outline"
+      variant={hasCover ? 'onPhoto' : 'secondary'}
+      small={hasCover}
       disabled={busy}
       onPress={choose}
     />

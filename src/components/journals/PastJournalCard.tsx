@@ -1,18 +1,17 @@
 import { useCallback, type ReactNode } from 'react';
 import { localDay } from '@/domain/days';
-import { nameAt, SEATS, type CoupleJournal } from '@/domain/journals';
+import type { CoupleJournal } from '@/domain/journals';
 import { canBeBroughtIn } from '@/state/bringIn';
 import { useApp } from '@/state/hooks';
 import { useHasOpenJournal } from '@/state/journalHooks';
 import { useEntry } from '@/state/recordHooks';
-import { seatTone } from '@/theme/tokens';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { useGoHome } from '@/ui/navigation';
 import { useOverlays } from '@/ui/Overlays';
-import { AvatarPair } from '@/ui/tiles';
 import { useAttempt } from '@/ui/useAttempt';
 import { openExport } from '../account/places';
 import { useFromRecords } from '../account/useFetched';
+import { CoupleAvatars } from '../home/CoupleAvatars';
 import { entriesInWords, useBringIn } from './useBringIn';
 
 export function PastJournalCard({ journal }: { journal: CoupleJournal }): ReactNode {
@@ -68,14 +67,7 @@ export function PastJournalCard({ journal }: { journal: CoupleJournal }): ReactN
           title={couple.names.join(' & ')}
           detail={`${formats.shortDay(couple.startDate)} to ${formats.shortDay(localDay(closedAt))}`}
           lines={3}
-          leading={
-            <AvatarPair
-              people={SEATS.map((seat) => ({
-                name: nameAt(couple.names, seat),
-                tone: seatTone[seat],
-              }))}
-            />
-          }
+          leading={<CoupleAvatars names={couple.names} />}
         />
       )}
       {couple && (

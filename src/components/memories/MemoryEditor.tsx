@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
 import * as field from '@/domain/records/fields';
-import { useToday } from '@/state/hooks';
+import type { DataOf } from '@/domain/records/kinds';
+import { useApp, useToday } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
 import { DateField } from '@/ui/DateField';
+import { goBack } from '@/ui/navigation';
+import { useOverlays } from '@/ui/Overlays';
 import { TextField } from '@/ui/TextField';
 import { RecordEditor } from '../editor/RecordEditor';
 import { PhotosField } from '../photos/PhotosField';
@@ -11,15 +14,25 @@ import { PhotosField } from '../photos/PhotosField';
 type MemoryParams = { id?: string; from?: string; title?: string; date?: string };
 
 export function MemoryEditor({ id, from, title = '', date }: MemoryParams): ReactNode {
+  const { formats } = useApp();
+  const { toast } = useOverlays();
   const journal = useJournal();
   const today = useToday();
   const startDay = field.day.safeParse(date).data ?? today;
+
+  function closeEditor(_id: string, memory: DataOf<'memory'>): void {
+    // The grid is sorted by date, so a new memory of an earlier day may land out of view.
+    if (!id && memory.date < today) toast(`Saved under ${formats.day(memory.date)}`);
+    goBack();
+  }
+
   return (
     <RecordEditor
       kind="memory"
       journalId={journal.id}
       id={id}
       draftName={from}
+      onSaved={closeEditor}
       toValues={(data) =>
         data ?? { title, date: startDay, note: '', photoIds: [], authorId: journal.seat }
       }

@@ -1,15 +1,17 @@
 import type { ReactNode } from 'react';
 import * as z from 'zod';
-import { daysTogether } from '@/domain/days';
 import { nameAt, otherSeat, type Seat } from '@/domain/journals';
 import * as field from '@/domain/records/fields';
 import type { DataOf } from '@/domain/records/kinds';
 import { useToday } from '@/state/hooks';
 import { DateField } from '@/ui/DateField';
 import { Screen } from '@/ui/Screen';
+import { Text } from '@/ui/Text';
 import { TextField } from '@/ui/TextField';
 import { SubmitButton } from '../editor/SubmitButton';
 import { useFields } from '../editor/useFields';
+import { CounterCard } from '../home/CounterCard';
+import { DayCount } from '../home/DayCount';
 
 type CoupleBasics = Pick<DataOf<'couple'>, 'startDate' | 'names'>;
 
@@ -19,19 +21,19 @@ interface CoupleFormProps {
   seat: Seat;
   initial: CoupleBasics;
   onSubmit(couple: CoupleBasics): Promise<unknown>;
-  children?: ReactNode;
 }
 
-/** The start date and both names, for set-up and for Settings. */
+/** The start date and both names under a preview of the counter, for set-up and for Settings. */
 export function CoupleForm({
   title,
   submitLabel,
   seat,
   initial,
   onSubmit,
-  children,
 }: CoupleFormProps): ReactNode {
   const today = useToday();
+  const orderBySeat = (own: string, other: string): [string, string] =>
+    seat === 'owner' ? [own, other] : [other, own];
   const form = useFields({
     initial: {
       startDate: initial.startDate,
@@ -48,17 +50,24 @@ export function CoupleForm({
       other: field.name,
     }),
     onSubmit: ({ startDate, own, other }) =>
-      onSubmit({ startDate, names: seat === 'owner' ? [own, other] : [other, own] }),
+      onSubmit({ startDate, names: orderBySeat(own, other) }),
   });
-  const { startDate } = form.values;
-  const hint = startDate
-    ? `That makes today day ${daysTogether(startDate, today).toLocaleString('en')}.`
-    : 'The day you count from.';
+  const startDate = form.field('startDate');
+  const previewNames = orderBySeat(
+    form.values.own.trim() || 'Me',
+    form.values.other.trim() || 'You',
+  );
 
   return (
     <Screen title={title} gap="lg" footer={<SubmitButton label={submitLabel} form={form} />}>
-      {children}
-      <DateField label="Start date" max={today} hint={hint} {...form.field('startDate')} />
+      <CounterCard names={previewNames}>
+        {startDate.value && !startDate.error ? (
+          <DayCount startDate={startDate.value} />
+        ) : (
+          <UnknownDayCount />
+        )}
+      </CounterCard>
+      <DateField label="Start date" max={today} hint="It counts as day 1." {...startDate} />
       <TextField
         label="Your name"
         autoCapitalize="words"
@@ -73,5 +82,18 @@ export function CoupleForm({
         {...form.field('other')}
       />
     </Screen>
+  );
+}
+
+function UnknownDayCount(): ReactNode {
+  return (
+    <>
+      <Text aria-hidden variant="counter">
+        ?<Text variant="figure"> days</Text>
+      </Text>
+      <Text variant="caption" soft>
+        When did it all begin?
+      </Text>
+    </>
   );
 }

@@ -1,11 +1,21 @@
 import type { ReactNode } from 'react';
 import { useApp, useSetting } from '@/state/hooks';
+import { Button } from '@/ui/Button';
 import { useAttempt } from '@/ui/useAttempt';
+import { ENTER_INVITE } from '../account/places';
 import { Paywall } from '../paywall/Paywall';
 
 export function FirstOffer(): ReactNode {
   const { settings } = useApp();
   const { run } = useAttempt();
+  const mode = useSetting('mode') ?? 'couple';
   const finish = () => run(() => settings.update({ offerPending: false }));
-  return <Paywall area={useSetting('mode') ?? 'couple'} onDismiss={finish} onUnlocked={finish} />;
+  return (
+    <Paywall area={mode} onDismiss={finish} onUnlocked={finish}>
+      {/* An invited partner who went through set-up has no need to pay. */}
+      {mode === 'couple' && (
+        <Button {...ENTER_INVITE} icon="ticket-outline" variant="quiet" compact />
+      )}
+    </Paywall>
+  );
 }

@@ -94,7 +94,7 @@ function Question({ code }: { code: string }): ReactNode {
         icon="heart-outline"
         tone="blush"
         title="Join your partner's journal?"
-        message="You'll both see and add to it, and their plan covers you. Join only if you know who sent this."
+        message="You'll both see and add to it, and their purchase covers you. Join only if you know who sent this."
       />
       {link && link.linkState !== 'linked' && (
         <Notice

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { inviteMessage } from '@/domain/invites';
 import { useApp } from '@/state/hooks';
@@ -10,7 +9,7 @@ import { useOverlays } from '@/ui/Overlays';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { useAttempt } from '@/ui/useAttempt';
-import { START_NEW_JOURNAL } from '../account/places';
+import { ENTER_INVITE, START_NEW_JOURNAL } from '../account/places';
 import { useAccount, useSetSync } from '../account/useAccount';
 import { InviteCard } from './InviteCard';
 import { LinkButton } from './LinkButton';
@@ -20,9 +19,7 @@ import { WhatIsShared } from './WhatIsShared';
 
 const TITLE = 'Partner link';
 
-const haveInvite = (
-  <Button label="I have an invite" variant="quiet" onPress={() => router.navigate('/join')} />
-);
+const haveInvite = <Button {...ENTER_INVITE} variant="quiet" />;
 
 export function PartnerLink(): ReactNode {
   const link = useLink();
@@ -87,7 +84,7 @@ function Inviting({ link }: { link: Link }): ReactNode {
         <TwoOfYouCard
           link={link}
           title={`Invite ${partner}`}
-          message="You'll both add to this journal, and your plan covers the two of you."
+          message="You'll both add to this journal, and your purchase covers the two of you."
         />
       )}
       <WhatIsShared title="They will see" />
@@ -106,7 +103,7 @@ function Linked({ link }: { link: Link }): ReactNode {
   async function unlink(): Promise<void> {
     const isSure = await ask({
       title: `Unlink from ${link.partner}?`,
-      message: `You each keep a read-only copy of this journal, photos included, under Past journals. ${isOwner ? 'Your plan stops covering them' : 'Their plan stops covering you'}. This can't be undone.`,
+      message: `You each keep a read-only copy of this journal, photos included, under Past journals. ${isOwner ? 'Your purchase stops covering them' : 'Their purchase stops covering you'}. This can't be undone.`,
       answers: [{ value: true, label: 'Unlink', variant: 'danger' }],
     });
     if (isSure) await run(account.unlink);
@@ -124,7 +121,7 @@ function Linked({ link }: { link: Link }): ReactNode {
       <TwoOfYouCard
         link={link}
         title={`Linked with ${link.partner}`}
-        message={`You both add to this journal. ${isOwner ? 'Your' : 'Their'} plan covers the two of you while it's active.`}
+        message={`You both add to this journal. ${isOwner ? 'Your' : 'Their'} purchase covers the two of you.`}
       />
       <WhatIsShared title="You both see" />
       <Section title="Stop sharing">

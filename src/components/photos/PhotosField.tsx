@@ -1,13 +1,16 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { MAX_PHOTOS } from '@/domain/records/fields';
 import { useApp } from '@/state/hooks';
-import { Button, IconButton } from '@/ui/Button';
 import { Field } from '@/ui/Field';
-import { Column, Row } from '@/ui/layout';
-import { Photo } from '@/ui/Photo';
 import type { Fields } from '../editor/useFields';
 import { PhotoGrid } from './PhotoGrid';
+import { AddPhotoTile, ChosenPhotoTile } from './photoTiles';
 import { usePhotoImport } from './usePhotoImport';
+
+const SOURCES = [
+  { source: 'photos', label: 'Choose photos', icon: 'images-outline' },
+  { source: 'camera', label: 'Take a photo', icon: 'camera-outline' },
+] as const;
 
 interface PhotosFieldProps {
   form: Fields<{ photoIds: string[] }>;
@@ -17,7 +20,7 @@ interface PhotosFieldProps {
 /** Edits the `photoIds` of a form. */
 export function PhotosField({ form, max = MAX_PHOTOS }: PhotosFieldProps): ReactNode {
   const { camera } = useApp().services;
-  const { value: ids, onChange, error } = form.field('photoIds');
+  const { value: ids, error } = form.field('photoIds');
   const room = max - ids.length;
   const { pick, take, busy } = usePhotoImport(room, (id) =>
     form.update('photoIds', (current) => [...current, id]),
@@ -28,50 +31,39 @@ export function PhotosField({ form, max = MAX_PHOTOS }: PhotosFieldProps): React
   );
   useEffect(() => void camera.recoverPicked().then(takeRecovered), [camera]);
 
+  const removePhoto = (id: string) =>
+    form.update('photoIds', (current) => current.filter((other) => other !== id));
+  const makeCover = (id: string) =>
+    form.update('photoIds', (current) => [id, ...current.filter((other) => other !== id)]);
+
   return (
-    <Field
-      label="Photos"
-      error={error}
-      hint={ids.length > 0 ? `${ids.length} of ${max}` : `Up to ${max}`}
-    >
-      <Column gap="sm">
-        {ids.length > 0 && (
-          <PhotoGrid>
-            {ids.map((id, index) => (
-              <Photo key={id} id={id} ratio={1} label={`Photo ${index + 1}`}>
-                <Column fill />
-                <IconButton
-                  label={`Remove photo ${index + 1}`}
-                  icon="close"
-                  variant="onPhoto"
-                  small
-                  onPress={() => onChange(ids.filter((other) => other !== id))}
-                />
-              </Photo>
-            ))}
-          </PhotoGrid>
-        )}
-        {room > 0 && (
-          <Row gap="sm">
-            <Column fill>
-              <Button
-                label="Choose photos"
-                icon="images-outline"
-                variant="secondary"
-                compact
-                busy={busy}
-                onPress={() => form.waitFor(pick('photos'))}
-              />
-            </Column>
-            <IconButton
-              label="Take a photo"
-              icon="camera-outline"
-              disabled={busy}
-              onPress={() => form.waitFor(pick('camera'))}
-            />
-          </Row>
-        )}
-      </Column>
+    <Field label="Photos" error={error} hint={getHint(ids.length, max)}>
+      <PhotoGrid>
+        {ids.map((id, index) => (
+          <ChosenPhotoTile
+            key={id}
+            id={id}
+            position={index + 1}
+            showCoverChip={index === 0 && ids.length > 1}
+            onMakeCover={() => makeCover(id)}
+            onRemove={() => removePhoto(id)}
+          />
+        ))}
+        {(room > 0 ? SOURCES : []).map(({ source, ...tile }) => (
+          <AddPhotoTile
+            key={source}
+            {...tile}
+            busy={busy}
+            onPress={() => form.waitFor(pick(source))}
+          />
+        ))}
+      </PhotoGrid>
     </Field>
   );
+}
+
+function getHint(photoCount: number, max: number): string {
+  if (photoCount === 0) return `Up to ${max}`;
+  const usage = `${photoCount} of ${max}`;
+  return photoCount === 1 ? usage : `${usage}. Tap one to make it the cover.`;
 }

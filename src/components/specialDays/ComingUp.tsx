@@ -1,7 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { OCCASIONS_IN_VIEW } from '@/domain/specialDays';
-import { useJournal } from '@/state/journalHooks';
 import { Button } from '@/ui/Button';
 import { ListGroup } from '@/ui/ListRow';
 import { LoadState } from '@/ui/LoadState';
@@ -11,7 +10,6 @@ import { OccasionRow } from './OccasionRow';
 import { useOccasions } from './useOccasions';
 
 export function ComingUp(): ReactNode {
-  const { readOnly } = useJournal();
   const { coming, loading } = useOccasions();
   return (
     <Section
@@ -19,14 +17,12 @@ export function ComingUp(): ReactNode {
       action={{ label: 'See all', onPress: () => router.navigate('/special-days') }}
     >
       {loading.status !== 'loading' && <LoadState {...loading} />}
-      {!readOnly && (
-        <ListGroup>
-          {coming.slice(0, OCCASIONS_IN_VIEW).map((occasion) => (
-            <OccasionRow key={occasion.id} {...occasion} />
-          ))}
-          <Button {...addAction('specialDay')} variant="quiet" compact />
-        </ListGroup>
-      )}
+      <ListGroup>
+        {coming.slice(0, OCCASIONS_IN_VIEW).map((occasion) => (
+          <OccasionRow key={occasion.id} {...occasion} />
+        ))}
+        <Button {...addAction('specialDay')} variant="quiet" compact />
+      </ListGroup>
     </Section>
   );
 }

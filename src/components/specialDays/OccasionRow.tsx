@@ -14,13 +14,14 @@ export function OccasionRow({ source, id, title, date, daysAway }: Occasion): Re
   const { formats } = useApp();
   const { readOnly } = useJournal();
   const isAhead = daysAway >= 0 && !readOnly;
+  const isEditable = source === 'specialDay' && !readOnly;
   const edit = () => router.navigate(editorRoute('specialDay', { id }));
   return (
     <ListRow
       title={title}
       detail={isAhead ? countdown(daysAway) : formats.day(date)}
+      {...(isEditable && { lines: 2, onPress: edit })}
       leading={<DayTile day={date} tone={isAhead ? TONES[source] : 'neutral'} />}
-      onPress={source === 'specialDay' && !readOnly ? edit : undefined}
     />
   );
 }

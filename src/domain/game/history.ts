@@ -1,5 +1,5 @@
 import { plusDays, type Day } from '../days';
-import { otherSeat, type Seat } from '../journals';
+import { otherSeat, SEATS, type Seat } from '../journals';
 import type { DataOf } from '../records/kinds';
 import { gameRecordId, holdsSeatOf, type Membership } from '../sync/secrecy';
 
@@ -38,6 +38,23 @@ export function daysStillOpen(
   const begun = draftedDays.filter((day) => !rounds.some(({ id }) => id === day));
   const days = [...new Set([...waiting, ...begun])].filter((day) => day !== today);
   return days.sort().reverse().slice(0, OPEN_DAYS_IN_VIEW);
+}
+
+/** The days of the latest rounds, today's aside, whose reveal waits for a mark from this phone. */
+export function findUnmarkedDays(
+  rounds: readonly PlayedRound[],
+  marks: readonly { data: DataOf<'gameMark'> }[],
+  member: Membership,
+  today: Day,
+): Day[] {
+  const isMarkDue = (date: Day, seat: Seat) =>
+    holdsSeatOf(gameRecordId(date, seat), member) &&
+    !marks.some(({ data }) => data.date === date && data.seat === seat);
+  return rounds
+    .slice(0, OPEN_DAYS_IN_VIEW)
+    .filter(({ id, missing }) => id !== today && !missing)
+    .map(({ id }) => id)
+    .filter((date) => SEATS.some((seat) => isMarkDue(date, seat)));
 }
 
 /** The days in a row that both have played. Today's round can add to it, but not yet break it. */

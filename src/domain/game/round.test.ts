@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { daysStillOpen, playedRounds, scoreOf, streakOf } from './history';
+import { daysStillOpen, findUnmarkedDays, playedRounds, scoreOf, streakOf } from './history';
 import { assembleRound, awaitsMark, matchesIn, mayAnswer } from './round';
 
 const TODAY = '2026-03-10';
@@ -82,6 +82,16 @@ describe('the history', () => {
     const open = (member) => daysStillOpen(rounds, drafted, member, TODAY);
     expect(open(linked('owner'))).toEqual(['2026-03-11', '2026-03-09', '2026-03-01']);
     expect(open(linked('partner'))).toEqual(['2026-03-09', '2026-03-08']);
+  });
+
+  test.each([
+    ['the owner, who has marked', linked('owner'), []],
+    ['the partner, who has not', linked('partner'), ['2026-03-09']],
+    ['a shared phone', ONE_PHONE, ['2026-03-09']],
+  ])("yesterday's reveal stays open until it is marked: %s", (_, member, expectedDays) => {
+    const rounds = history({ '03-10': BOTH, '03-09': BOTH, '03-08': ['owner'], '03-07': BOTH });
+    const marks = [{ data: { date: '2026-03-09', seat: 'owner', matched: true } }];
+    expect(findUnmarkedDays(rounds, marks, member, TODAY)).toEqual(expectedDays);
   });
 
   test.each([

@@ -42,6 +42,9 @@ export default async function ({ open, stop, cloud }) {
   await owner.tap('Unlink');
   await owner.sees('Not linked');
   await stop(owner, 'unlinked');
+  await owner.tap('Back');
+  await owner.sees('Switch to Single mode');
+  await stop(owner, 'unlinked-home');
 
   await partner.set({ offline: false });
   await partner.tap('Settings', 'Cloud sync');

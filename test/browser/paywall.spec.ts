@@ -55,5 +55,5 @@ test('a lapsed plan blocks creating only, and an unreachable store takes nothing
   await phone.tap('Save');
   await phone.sees('Picnic in the rain');
   await phone.tap('Back', 'Add memory');
-  await phone.sees('Unlock Fondays');
+  await phone.sees('Unlock Fondays', 'Your subscription has ended');
 });

@@ -48,7 +48,7 @@ export function AnswerEditor({ round, seat, onSubmitted }: AnswerEditorProps): R
           <TextField
             label="Your guess"
             placeholder={`What will ${players[otherSeat(seat)].name} say?`}
-            hint="Both stay hidden until you have each submitted."
+            hint="Hidden until you have both answered."
             multiline
             {...form.field('guess')}
           />

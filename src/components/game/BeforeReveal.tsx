@@ -15,12 +15,12 @@ function describe({ state, toPlay, onOnePhone }: Round, partner: string): string
   if (state === 'open') {
     return onOnePhone
       ? 'Take turns on this phone. Nothing shows until you have both answered.'
-      : `Answer for yourself, then guess what ${partner} will say.`;
+      : `Answer for yourself, then guess for ${partner}.`;
   }
-  if (onOnePhone) return 'One answer is sealed. Pass the phone over for the other.';
+  if (onOnePhone) return 'One answer is sealed. Pass the phone over.';
   return toPlay.length > 0
     ? `${partner} has answered. Add yours to open both.`
-    : `Both answers open once ${partner} has played.`;
+    : `Both open once ${partner} has answered.`;
 }
 
 /** The two envelopes, and what this phone can do about them. */

@@ -40,7 +40,9 @@ export function Scoreboard({ score, streak }: ScoreboardProps): ReactNode {
                   </Text>
                 </Column>
                 <Text variant="caption" soft>
-                  {right.toLocaleString('en')} of {marked.toLocaleString('en')}
+                  {marked > 0
+                    ? `${right.toLocaleString('en')} of ${marked.toLocaleString('en')}`
+                    : 'None marked yet'}
                 </Text>
               </Row>
               <ProgressBar

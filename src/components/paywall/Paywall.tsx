@@ -9,9 +9,8 @@ import { Spinner } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { ScenicPhotos } from '../onboarding/ScenicPhotos';
-import { useLink } from '../partner/useLink';
 import { useLegalLinks } from '../settings/useLegalLinks';
-import { Benefits } from './Benefits';
+import { Pitch } from './Pitch';
 import { ProductRow } from './ProductRow';
 import { useStorefront } from './useStorefront';
 
@@ -28,8 +27,6 @@ interface PaywallProps {
 
 export function Paywall({ area, onDismiss, onUnlocked, children }: PaywallProps): ReactNode {
   const { products, busy, outcome, buy, restore, retry } = useStorefront(onUnlocked);
-  const link = useLink();
-  const isInvitedPartner = link?.seat === 'partner' && area !== 'single';
   const { height } = useWindowDimensions();
   const footer = (
     <Row justify="space-between" wrap gap="none">
@@ -45,14 +42,7 @@ export function Paywall({ area, onDismiss, onUnlocked, children }: PaywallProps)
         <Text role="heading" variant="title" centered>
           Unlock Fondays
         </Text>
-        {isInvitedPartner ? (
-          <Text soft centered>
-            {link.partner} has no active subscription. If they renew, it reaches you once they open
-            Fondays. Or get your own, which covers only you.
-          </Text>
-        ) : (
-          <Benefits area={area} />
-        )}
+        <Pitch area={area} />
       </Column>
       {outcome ? <Notice tone="cream" message={outcome} /> : null}
       <Column gap="xs">

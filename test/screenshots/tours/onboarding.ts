@@ -10,6 +10,7 @@ export default async function ({ open, stop }) {
     'Your name': 'Alex',
     "Partner's name": 'Sam',
   });
+  await stop(phone, 'couple-filled');
   await phone.tap('Continue');
   await phone.sees('Monthly');
   await stop(phone, 'paywall');

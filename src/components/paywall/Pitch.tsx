@@ -1,9 +1,11 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Area } from '@/domain/entitlement';
+import { useSetting } from '@/state/hooks';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
 import { Text } from '@/ui/Text';
+import { useLink } from '../partner/useLink';
 
 const BENEFITS: Record<Area, string[]> = {
   couple: [
@@ -19,7 +21,27 @@ const BENEFITS: Record<Area, string[]> = {
   vault: ['A locked vault for private photos', 'Everything in Couple and Single mode'],
 };
 
-export function Benefits({ area }: { area: Area }): ReactNode {
+/** Why access has ended or, for a user who never had it, what a purchase gives. */
+export function Pitch({ area }: { area: Area }): ReactNode {
+  const link = useLink();
+  const hasPurchasedBefore = useSetting('entitlement').product !== null;
+  if (link?.seat === 'partner' && area !== 'single') {
+    return (
+      <Text soft centered>
+        {link.partner} has no active subscription. If they renew, it reaches you once they open
+        Fondays. Or get your own, which covers only you.
+      </Text>
+    );
+  }
+  if (hasPurchasedBefore) {
+    const coveredPeople =
+      link?.linkState === 'linked' && area !== 'single' ? `you and ${link.partner}` : 'you';
+    return (
+      <Text soft centered>
+        Your subscription has ended. Renew it, and {coveredPeople} can add new entries again.
+      </Text>
+    );
+  }
   return (
     <Column gap="sm" style={styles.list}>
       {BENEFITS[area].map((benefit) => (

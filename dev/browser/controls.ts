@@ -6,13 +6,11 @@ import type { Presence } from '@/services/device/system';
 import type { Seed } from '../sample/seed';
 import { NEW_SANDBOX, type SandboxState } from '../sandboxStore';
 
-export const BIOMETRIC_OUTCOMES = ['pass', 'fail', 'absent'] as const;
-
 export interface Controls extends SandboxState {
   offline: boolean;
   presence: Presence;
   denied: Permission[];
-  biometrics: (typeof BIOMETRIC_OUTCOMES)[number];
+  biometrics: 'pass' | 'fail' | 'absent';
   diskFull: boolean;
   /** In place of the address that the build was given. */
   apiUrl: string | null;

@@ -1,6 +1,6 @@
 import { daysBetween, daysTogether, plusDays, plusYears, yearOf, type Day } from './days';
 import type { Entry } from './records/record';
-import { compareText, counted } from './text';
+import { compareText, counted, formatCount } from './text';
 
 const MILESTONE_STEP_DAYS = 100;
 const MAX_MILESTONES_PER_YEAR = 4;
@@ -49,7 +49,7 @@ export function comingOccasions(
       return {
         source: 'dayCount' as const,
         id: `day-${count}`,
-        title: `${count.toLocaleString('en')}th day together`,
+        title: `${formatCount(count)}th day together`,
         date: plusDays(startDate, count - 1),
       };
     }).filter(({ date }) => date < plusYears(today, 1)),

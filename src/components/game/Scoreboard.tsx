@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Tally } from '@/domain/game/history';
 import type { Seat } from '@/domain/journals';
-import { counted } from '@/domain/text';
+import { counted, formatCount } from '@/domain/text';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/layout';
@@ -41,7 +41,7 @@ export function Scoreboard({ score, streak }: ScoreboardProps): ReactNode {
                 </Column>
                 <Text variant="caption" soft>
                   {marked > 0
-                    ? `${right.toLocaleString('en')} of ${marked.toLocaleString('en')}`
+                    ? `${formatCount(right)} of ${formatCount(marked)}`
                     : 'None marked yet'}
                 </Text>
               </Row>

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { daysTogether, type Day } from '@/domain/days';
 import { spanInWords } from '@/domain/span';
+import { formatCount } from '@/domain/text';
 import { useApp, useToday } from '@/state/hooks';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -19,7 +20,7 @@ export function DayCount({ startDate, endDate }: DayCountProps): ReactNode {
   return (
     <Column gap="xxs">
       <Text variant={dayCount < 10_000 ? 'counter' : 'longCounter'}>
-        {dayCount.toLocaleString('en')}
+        {formatCount(dayCount)}
         <Text variant="figure">{dayCount === 1 ? ' day' : ' days'}</Text>
       </Text>
       {span ? <Text variant="strong">{span}</Text> : null}

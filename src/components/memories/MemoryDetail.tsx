@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { daysTogether } from '@/domain/days';
 import { nameAt } from '@/domain/journals';
 import type { Entry } from '@/domain/records/record';
+import { formatCount } from '@/domain/text';
 import { useApp } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
 import { seatTone } from '@/theme/tokens';
@@ -51,9 +52,7 @@ function Story({ memory }: { memory: Entry<'memory'> }): ReactNode {
             Added by {author}
           </Text>
         </Column>
-        {date >= startDate && (
-          <Chip label={`Day ${daysTogether(startDate, date).toLocaleString('en')}`} />
-        )}
+        {date >= startDate && <Chip label={`Day ${formatCount(daysTogether(startDate, date))}`} />}
       </Row>
     </Card>
   );

@@ -1,7 +1,9 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { MAX_PHOTOS } from '@/domain/records/fields';
 import { useApp } from '@/state/hooks';
+import { space } from '@/theme/tokens';
 import { Field } from '@/ui/Field';
+import { Text } from '@/ui/Text';
 import type { Fields } from '../editor/useFields';
 import { PhotoGrid } from './PhotoGrid';
 import { AddPhotoTile, ChosenPhotoTile } from './photoTiles';
@@ -37,7 +39,16 @@ export function PhotosField({ form, max = MAX_PHOTOS }: PhotosFieldProps): React
     form.update('photoIds', (current) => [id, ...current.filter((other) => other !== id)]);
 
   return (
-    <Field label="Photos" error={error} hint={getHint(ids.length, max)}>
+    <Field
+      label="Photos"
+      error={error}
+      hint={ids.length > 0 ? `${ids.length} of ${max}` : `Up to ${max}`}
+    >
+      {ids.length > 1 && (
+        <Text variant="caption" soft style={{ paddingHorizontal: space.xs }}>
+          Tap one to make it the cover.
+        </Text>
+      )}
       <PhotoGrid>
         {ids.map((id, index) => (
           <ChosenPhotoTile
@@ -60,10 +71,4 @@ export function PhotosField({ form, max = MAX_PHOTOS }: PhotosFieldProps): React
       </PhotoGrid>
     </Field>
   );
-}
-
-function getHint(photoCount: number, max: number): string {
-  if (photoCount === 0) return `Up to ${max}`;
-  const usage = `${photoCount} of ${max}`;
-  return photoCount === 1 ? usage : `${usage}. Tap one to make it the cover.`;
 }

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { PERSONAL } from '@/domain/journals';
+import { formatCount } from '@/domain/text';
 import { useApp } from '@/state/hooks';
 import { useEntries } from '@/state/recordHooks';
 import type { EmptyStateProps } from '@/ui/EmptyState';
@@ -23,7 +24,7 @@ export function DateList(): ReactNode {
   );
   return (
     <ListScreen
-      overline={dates.length > 0 ? `${dates.length.toLocaleString('en')} so far` : 'Your log'}
+      overline={dates.length > 0 ? `${formatCount(dates.length)} so far` : 'Your log'}
       title="Dates"
       action={addAction('dateLog')}
       loading={loading}

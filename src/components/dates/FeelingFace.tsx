@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import type { Feeling } from '@/domain/feelings';
@@ -16,7 +16,7 @@ export function feelingInWords(feeling: Feeling): string {
   return `${FEELING_LOOKS[feeling].label}, ${feeling} of 5`;
 }
 
-export function FeelingFace({ feeling, size = 'medium' }: FeelingFaceProps): ReactNode {
+export const FeelingFace = memo(function FeelingFace({ feeling, size = 'medium' }: FeelingFaceProps): ReactNode {
   const { tone, face } = FEELING_LOOKS[feeling];
   const { fill, text } = useTheme().tones[tone];
   const middle = FACE.side / 2;
@@ -35,4 +35,4 @@ export function FeelingFace({ feeling, size = 'medium' }: FeelingFaceProps): Rea
       </Svg>
     </View>
   );
-}
+});

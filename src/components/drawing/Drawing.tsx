@@ -31,26 +31,25 @@ export function Drawing({ label, compose, style }: DrawingProps): ReactNode {
 
   useEffect(() => {
     if (width === 0 || failed) return undefined;
-    let isWanted = true;
+    let isCurrent = true;
     async function draw(): Promise<void> {
       await new Promise((resume) => requestAnimationFrame(() => setTimeout(resume)));
       const tools = await loadArtwork(graphics, label);
       const scene = await compose({ ...tools, width });
-      if (!isWanted) return;
+      if (!isCurrent) return;
       const pixelWidth = PixelRatio.getPixelSizeForLayoutSize(width);
       setDrawn({ uri: tools.artwork.toDataUri(scene, pixelWidth), label });
     }
-    draw().catch(() => isWanted && setFailed(true));
+    draw().catch(() => isCurrent && setFailed(true));
     return () => {
-      isWanted = false;
+      isCurrent = false;
     };
   }, [graphics, compose, label, width, failed]);
 
   return (
     <View
       style={[styles.frame, style]}
-      // A hidden tab has no width, and keeps its picture for when it is back.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width)}
     >
       {failed ? (
         <Notice

@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { splitBucketList } from '@/domain/plans';
+import { formatCount } from '@/domain/text';
 import { useJournal } from '@/state/journalHooks';
 import { useEntries } from '@/state/recordHooks';
 import { Card } from '@/ui/Card';
@@ -35,7 +36,7 @@ export function BucketList({ toolbar }: { toolbar: ReactNode }): ReactNode {
       lead={
         <Card>
           <Text variant="heading">
-            {doneCount.toLocaleString('en')} of {entries.length.toLocaleString('en')}
+            {formatCount(doneCount)} of {formatCount(entries.length)}
             <Text soft> ticked off together</Text>
           </Text>
           <ProgressBar label="Bucket list progress" done={doneCount} total={entries.length} />

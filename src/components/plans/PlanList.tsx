@@ -1,5 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { PLAN_STAGES } from '@/domain/plans';
+import { formatCount } from '@/domain/text';
 import { useModeJournal } from '@/state/journalHooks';
 import { ListScreen, titled } from '@/ui/ListScreen';
 import { addAction, KIND_LOOKS } from '../records/kindLooks';
@@ -16,10 +17,10 @@ export function PlanList({ toolbar }: { toolbar?: ReactNode }): ReactNode {
     () => PLAN_STAGES.flatMap((stage) => titled(STAGE_LOOKS[stage].label, plans[stage])),
     [plans],
   );
-  const ahead = plans.upcoming.length;
+  const upcomingCount = plans.upcoming.length;
   return (
     <ListScreen
-      overline={ahead > 0 ? `${ahead.toLocaleString('en')} coming up` : "What's next"}
+      overline={upcomingCount > 0 ? `${formatCount(upcomingCount)} coming up` : "What's next"}
       title="Plans"
       toolbar={toolbar}
       action={readOnly ? undefined : addAction('plan')}

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Day } from '@/domain/days';
 import { axisTop, labelStep, type MonthCount } from '@/domain/stats/chart';
 import { monthNumber, rangeName } from '@/domain/stats/range';
-import { counted } from '@/domain/text';
+import { counted, formatCount } from '@/domain/text';
 import { useApp } from '@/state/hooks';
 import { useTheme } from '@/theme/useTheme';
 import { Card } from '@/ui/Card';
@@ -63,7 +63,7 @@ function LineChart({ months, points }: LineChartProps): ReactNode {
       <Row align="flex-start" gap="sm">
         <Column justify="space-between" align="flex-end" style={styles.plot}>
           {[top, top / 2, 0].map((count) => (
-            <AxisLabel key={count} text={count.toLocaleString('en')} />
+            <AxisLabel key={count} text={formatCount(count)} />
           ))}
         </Column>
         <Column fill gap="none">

@@ -1,3 +1,5 @@
+import { formatCount } from '../text';
+
 /** A formatted number and its caption. */
 export interface Figure {
   value: string;
@@ -9,7 +11,7 @@ export function createCountFigure(
   singular: string,
   plural = `${singular}s`,
 ): Figure {
-  return { value: count.toLocaleString('en'), label: count === 1 ? singular : plural };
+  return { value: formatCount(count), label: count === 1 ? singular : plural };
 }
 
 export function createFeelingFigure(averageFeeling: number): Figure {

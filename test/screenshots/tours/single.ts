@@ -75,4 +75,7 @@ export default async function ({ open, stop }) {
   await long.tap('Back', 'Stats');
   await drawn(long, /^Line chart/);
   await stop(long, 'stats-longest');
+  await long.tap('Recap', 'Show amounts');
+  await drawn(long, /spent/);
+  await stop(long, 'recap-longest');
 }

@@ -4,7 +4,11 @@ import { LONGEST } from '../longest';
 export default async function ({ open, stop }) {
   const phone = await open({ seed: { couple: COUPLE }, path: '/trips' });
   await stop(phone, 'empty');
-  await phone.tap('Add trip', 'Add place', 'Coordinates');
+  await phone.tap('Add trip');
+  await phone.fill({ Title: 'Paris' });
+  await phone.tap('Save', 'Paris');
+  await stop(phone, 'detail-empty');
+  await phone.tap('Add your route', 'Add place', 'Coordinates');
   await phone.fill({
     Title: LONGEST.title,
     'Start date': '2021-12-28',
@@ -15,10 +19,10 @@ export default async function ({ open, stop }) {
   await stop(phone, 'editor-error');
   await phone.fill({ Latitude: '-33.856784, 151.215297' });
   await phone.tap('Save');
-  await phone.sees('days away');
-  await stop(phone, 'list-longest');
-  await phone.tap(LONGEST.title);
+  await phone.sees('33.856784° S');
   await stop(phone, 'detail-longest');
+  await phone.tap('Back');
+  await stop(phone, 'list-longest');
 
   const full = await open({ seed: { sample: true }, path: '/trips' });
   await stop(full, 'list');

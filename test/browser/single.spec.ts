@@ -138,3 +138,16 @@ test('a typed name is part of the draft', async ({ openPhone }) => {
   await phone.launch('/date/edit');
   await expect(phone.field('Find or add a person')).toHaveValue('Noor');
 });
+
+test('Save tapped twice creates one date and one person', async ({ openPhone }) => {
+  const phone = await openPhone({ seed: singleWith(), path: '/dates' });
+  await phone.tap('Add date', 'Great');
+  await phone.fill({ 'Find or add a person': 'Noor' });
+  await phone.control('Save').evaluate((button) => {
+    button.click();
+    button.click();
+  });
+  await phone.sees('1 so far');
+  await phone.tap('People');
+  await phone.sees('1 person');
+});

@@ -16,7 +16,10 @@ export function feelingInWords(feeling: Feeling): string {
   return `${FEELING_LOOKS[feeling].label}, ${feeling} of 5`;
 }
 
-export const FeelingFace = memo(function FeelingFace({ feeling, size = 'medium' }: FeelingFaceProps): ReactNode {
+export const FeelingFace = memo(function FeelingFace({
+  feeling,
+  size = 'medium',
+}: FeelingFaceProps): ReactNode {
   const { tone, face } = FEELING_LOOKS[feeling];
   const { fill, text } = useTheme().tones[tone];
   const middle = FACE.side / 2;

@@ -33,7 +33,7 @@ export function PlanCard({ plan, preview }: PlanCardProps): ReactNode {
   const isNamedForPerson = personId !== null && title === UNTITLED_PLAN;
   const heading = isNamedForPerson ? `${title} with ${name}` : title;
   const day = formats[yearOf(date) === yearOf(today) ? 'weekday' : 'day'](date);
-  const when = `${day} at ${formats.time(time)}`;
+  const when = `${day} at\u00a0${formats.time(time)}`;
   // The detail screen shows the person in a row of its own.
   const personName = preview && !isNamedForPerson ? name : '';
 

@@ -34,7 +34,7 @@ export function PlanList({ toolbar }: { toolbar?: ReactNode }): ReactNode {
         title: readOnly ? 'No plans here' : 'Plan your next date',
         message: readOnly
           ? 'None were added to this journal.'
-          : 'Pick a day and a place, and enjoy the countdown.',
+          : 'Pick a day and a place, then enjoy counting down to it.',
       }}
     />
   );

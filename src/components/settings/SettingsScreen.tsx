@@ -22,7 +22,7 @@ export function SettingsScreen(): ReactNode {
       <Section title="Mode">
         <Segmented label="Mode" options={MODES} value={mode} onChange={useEnterMode()} />
         <Text variant="caption" soft centered>
-          Switching keeps everything in both modes.
+          Nothing is lost when you switch.
         </Text>
         <ListGroup>
           {mode === 'couple' ? <CoupleRow /> : <ProfileRow />}

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
-import { radius, type Pastel } from '@/theme/tokens';
+import { pastelFor, radius } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
 const WIDTH = 340;
@@ -12,8 +12,8 @@ const ROUTE = 'M50 62C92 14 128 22 160 48S232 88 284 62';
 const PIN = 'M286 60c-5 -6 -13 -13 -13 -22a13 13 0 0 1 26 0c0 9 -8 16 -13 22Z';
 
 /** The illustration that replaces the cover photo of a trip that has none. */
-export function RouteCover({ tone }: { tone: Pastel }): ReactNode {
-  const { fill, text } = useTheme().tones[tone];
+export function RouteCover({ tripId }: { tripId: string }): ReactNode {
+  const { fill, text } = useTheme().tones[pastelFor(tripId)];
   return (
     <View aria-hidden style={[styles.cover, { backgroundColor: fill }]}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>

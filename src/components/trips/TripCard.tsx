@@ -4,7 +4,6 @@ import type { Entry } from '@/domain/records/record';
 import { counted } from '@/domain/text';
 import { tripDates, tripLength } from '@/domain/trips';
 import { useApp } from '@/state/hooks';
-import { pastelFor } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Chip } from '@/ui/Chip';
 import { Column, Row } from '@/ui/layout';
@@ -17,7 +16,7 @@ export const TripCard = memo(function TripCard({ trip }: { trip: Entry<'trip'> }
   const [photoId] = trip.data.photoIds;
   return (
     <Card padding="xs" gap="none" onPress={() => router.navigate(recordRoute(trip))}>
-      {photoId ? <Photo id={photoId} ratio={2} /> : <RouteCover tone={pastelFor(trip.id)} />}
+      {photoId ? <Photo id={photoId} ratio={2} /> : <RouteCover tripId={trip.id} />}
       <Column padding="lg">
         <TripSummary trip={trip} />
       </Column>

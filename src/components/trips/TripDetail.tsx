@@ -7,6 +7,7 @@ import { Section } from '@/ui/Section';
 import { Gallery } from '../photos/Gallery';
 import { editorRoute } from '../records/kindLooks';
 import { RecordDetail } from '../records/RecordDetail';
+import { RouteCover } from './RouteCover';
 import { TripSummary } from './TripCard';
 import { TripRoute } from './TripRoute';
 
@@ -17,6 +18,7 @@ export function TripDetail({ id }: { id: string }): ReactNode {
       {(trip) => (
         <>
           <Gallery record={trip} part="cover" />
+          {trip.data.photoIds.length === 0 && <RouteCover tripId={id} />}
           <Card>
             <TripSummary trip={trip} large />
           </Card>
@@ -27,7 +29,13 @@ export function TripDetail({ id }: { id: string }): ReactNode {
           )}
           {trip.data.places.length === 0 && !journal.readOnly && (
             <ListGroup>
-              <ListRow title="Add your route" detail="The places you went, in order" icon="location-outline" tone="sage" onPress={() => router.navigate(editorRoute('trip', { id }))} />
+              <ListRow
+                title="Add your route"
+                detail="Each place, in order"
+                icon="location-outline"
+                tone="sage"
+                onPress={() => router.navigate(editorRoute('trip', { id }))}
+              />
             </ListGroup>
           )}
           {trip.data.photoIds.length > 1 && (

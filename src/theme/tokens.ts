@@ -95,7 +95,8 @@ export const lightTheme: Theme = {
   shadow: {
     small: '0px 2px 6px rgba(62,48,92,0.10)',
     card: '0px 1px 2px rgba(62,48,92,0.06), 0px 8px 20px -6px rgba(62,48,92,0.16)',
-    floating: '0px 2px 6px rgba(62,48,92,0.10), 0px 14px 32px -6px rgba(62,48,92,0.26)',
+    // Text that scrolls through the tab bar's shadow has to keep a contrast of 4.5:1.
+    floating: '0px 1px 3px rgba(62,48,92,0.10), 0px 4px 28px rgba(62,48,92,0.16)',
   },
   tones: {
     cream: { fill: '#FBE4BF', text: '#774A0B' },

@@ -7,6 +7,7 @@ import { useOverlays } from '@/ui/Overlays';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { useAttempt } from '@/ui/useAttempt';
+import { UnsyncedVaultNotice } from '../vault/VaultNotice';
 import { openSignIn } from './places';
 import { Refusals } from './Refusals';
 import { SyncBenefits } from './SyncBenefits';
@@ -21,6 +22,7 @@ export function SyncScreen(): ReactNode {
   return (
     <Screen title="Cloud sync" footer={footer}>
       <SyncSummary />
+      <UnsyncedVaultNotice />
       <ListGroup>
         <ToggleRow
           title="Sync this phone"

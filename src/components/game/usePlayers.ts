@@ -1,4 +1,5 @@
 import { nameAt, otherSeat, type Seat } from '@/domain/journals';
+import { shortenName } from '@/domain/names';
 import { useJournal } from '@/state/journalHooks';
 import { seatTone, type Tone } from '@/theme/tokens';
 
@@ -13,7 +14,7 @@ export function usePlayers(): Record<Seat | 'me' | 'other', Player> {
   const { seat: mine, couple } = useJournal();
   const at = (seat: Seat) => ({
     seat,
-    name: nameAt(couple.data.names, seat),
+    name: shortenName(nameAt(couple.data.names, seat)),
     tone: seatTone[seat],
   });
   return { owner: at('owner'), partner: at('partner'), me: at(mine), other: at(otherSeat(mine)) };

@@ -6,12 +6,15 @@ import { failedWith } from '@/services/backend/backend';
 import { useApp } from '@/state/hooks';
 import { Button, type Action } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
+import { Column } from '@/ui/layout';
 import { useGoHome } from '@/ui/navigation';
 import { Notice } from '@/ui/Notice';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
+import { useIsShortScreen } from '@/ui/useIsShortScreen';
 import { useAccount } from '../account/useAccount';
+import { ScenicPhotos } from '../onboarding/ScenicPhotos';
 import { usePlace } from '../shell/usePlace';
 import { LinkButton } from './LinkButton';
 import { useLink } from './useLink';
@@ -52,6 +55,7 @@ function Question({ code }: { code: string }): ReactNode {
   const email = useAccount('email');
   const canJoin = useAccount('linkBlocker') === null;
   const [refusal, setRefusal] = useState<string>();
+  const isShortScreen = useIsShortScreen();
   useHold(code);
 
   async function join(): Promise<void> {
@@ -89,13 +93,17 @@ function Question({ code }: { code: string }): ReactNode {
     </>
   );
   return (
-    <Screen overline="Invite" title={groupedCode(code)} gap="none" centered footer={footer}>
-      <EmptyState
-        icon="heart-outline"
-        tone="blush"
-        title="Join your partner's journal?"
-        message="You'll both see and add to it, and their purchase covers you. Join only if you know who sent this."
-      />
+    <Screen overline="Invite" title={groupedCode(code)} gap="xl" centered footer={footer}>
+      {!isShortScreen && <ScenicPhotos scale={1.2} />}
+      <Column gap="sm">
+        <Text role="heading" aria-level={2} variant="figure" centered>
+          Join your partner's journal?
+        </Text>
+        <Text soft centered>
+          You'll both see and add to it, and their purchase covers you. Join only if you know who
+          sent this.
+        </Text>
+      </Column>
       {link && link.linkState !== 'linked' && (
         <Notice
           tone="cream"

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import type { Area } from '@/domain/entitlement';
 import { Button } from '@/ui/Button';
 import { Column, Row } from '@/ui/layout';
@@ -8,14 +7,12 @@ import { Notice } from '@/ui/Notice';
 import { Spinner } from '@/ui/Progress';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { useIsShortScreen } from '@/ui/useIsShortScreen';
 import { ScenicPhotos } from '../onboarding/ScenicPhotos';
 import { useLegalLinks } from '../settings/useLegalLinks';
 import { Pitch } from './Pitch';
 import { ProductRow } from './ProductRow';
 import { useStorefront } from './useStorefront';
-
-/** On a shorter screen, the photos would push the terms out of view. */
-const MIN_HEIGHT_FOR_PHOTOS = 760;
 
 interface PaywallProps {
   area: Area;
@@ -27,7 +24,7 @@ interface PaywallProps {
 
 export function Paywall({ area, onDismiss, onUnlocked, children }: PaywallProps): ReactNode {
   const { products, busy, outcome, buy, restore, retry } = useStorefront(onUnlocked);
-  const { height } = useWindowDimensions();
+  const isShortScreen = useIsShortScreen();
   const footer = (
     <Row justify="space-between" wrap gap="none">
       <Button label="Restore" variant="quiet" disabled={busy} onPress={restore} />
@@ -38,7 +35,7 @@ export function Paywall({ area, onDismiss, onUnlocked, children }: PaywallProps)
   return (
     <Screen onBack={false} gap="lg" centered footer={footer}>
       <Column>
-        {height >= MIN_HEIGHT_FOR_PHOTOS && <ScenicPhotos scale={1} />}
+        {!isShortScreen && <ScenicPhotos scale={1} />}
         <Text role="heading" variant="title" centered>
           Unlock Fondays
         </Text>

@@ -30,7 +30,7 @@ export function TripList(): ReactNode {
       items={entries}
       renderItem={(trip) => <TripCard trip={trip} />}
       lead={
-        <Card hero padding="lg">
+        <Card hero>
           <Figures items={totals} />
         </Card>
       }

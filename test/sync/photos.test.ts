@@ -6,6 +6,7 @@ import { apiProblem } from '@/services/backend/backend';
 import { removeForGood } from '@/state/recentlyDeleted';
 import { eventually, linkedPhones, newPhone, signedInPhone, syncAll } from '../backend/phones';
 import { onEachBackend } from '../backend/servers';
+import { fakeJpeg } from '../support/memoryDevice';
 
 const addPhotos = (phone, count) =>
   Promise.all(Array.from({ length: count }, () => phone.app.photoLibrary.add(randomUUID())));
@@ -59,6 +60,18 @@ onEachBackend('syncing photos', (server) => {
     );
     await ada.addMemory({ photoIds });
     await holdsFiles(ben, 8);
+  });
+
+  test('a device that uploaded the full size still downloads a thumbnail from another', async () => {
+    const [ada, ben] = await linkedPhones(server);
+    const id = randomUUID();
+    ada.app.photoLibrary.spare(id);
+    await ada.app.photos.write(id, 'full', fakeJpeg('full'));
+    const { journalId } = await ada.addMemory({ photoIds: [id] });
+    await holdsFiles(ben, 1);
+    const session = server.backend.session(ben.disk.secrets.get('session'));
+    await session.upload({ journalId, id, size: 'thumb' }, fakeJpeg('thumb'));
+    await holdsFiles(ada, 2);
   });
 
   test('a photo leaves both phones with its last record', async () => {

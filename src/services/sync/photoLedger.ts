@@ -109,9 +109,11 @@ export class PhotoLedger {
 
   private notePhoto({ journalId, id, data }: LocalRecord): void {
     const use = this.useOf(journalId, id);
-    const attempt = data && use.attempts[(data as DataOf<'photo'>).full ? 'full' : 'thumb'];
-    // The echo of this device's own upload is no news.
-    if (attempt === 'sending' || attempt === 'sent') return;
+    const storedSizes = PHOTO_SIZES.filter((size) => (data as DataOf<'photo'> | null)?.[size]);
+    const isOwnUpload = (size: PhotoSize) =>
+      use.attempts[size] === 'sending' || use.attempts[size] === 'sent';
+    // A record that lists only this device's uploads needs no new transfer plan.
+    if (storedSizes.length > 0 && storedSizes.every(isOwnUpload)) return;
     use.attempts = {};
     this.unsettled.add(use);
     this.hasNews = true;

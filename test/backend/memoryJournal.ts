@@ -85,5 +85,7 @@ export function recordsAfter(journal, userId, version) {
   const findAnswer = (id) => journal.rows.get(getRowKey({ kind: 'gameAnswer', id }));
   return [...journal.rows.values()]
     .filter((row) => row.version > version)
-    .map(({ deviceId, earlierChangeIds, ...record }) => asSeenBy(member, record, findAnswer));
+    .map(({ deviceId, earlierChangeIds, wasClamped, ...record }) =>
+      asSeenBy(member, record, findAnswer),
+    );
 }

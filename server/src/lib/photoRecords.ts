@@ -44,6 +44,7 @@ export async function recordPhotoFiles(
       ...(sizes.length > 0 ? { deletedAt: null, data: held } : { deletedAt: stamp, data: null }),
       deviceId: 'server',
       earlierChangeIds: [],
+      wasClamped: false,
     };
   });
   await storeRows(

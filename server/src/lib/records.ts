@@ -38,7 +38,7 @@ export async function readExcerpt(
        select coalesce(json_agg(found), '[]')
        from json_to_recordset(wanted) as ref (kind text, id text), lateral (
          select ${RECORD}, "journalId", device_id as "deviceId",
-           earlier_change_ids as "earlierChangeIds"
+           earlier_change_ids as "earlierChangeIds", was_clamped as "wasClamped"
          from records where journal_key = key and kind = ref.kind and id = ref.id limit 1
        ) found
      ) as rows
@@ -78,6 +78,7 @@ export async function storeRows(
     photo_ids: photoIdsOf(row),
     device_id: row.deviceId,
     earlier_change_ids: row.earlierChangeIds,
+    was_clamped: row.wasClamped,
   }));
   const sizeOf = (list: typeof before): number =>
     list.reduce((sum, { data }) => sum + ROW_OVERHEAD + (data?.length ?? 0), 0);
@@ -92,13 +93,14 @@ export async function storeRows(
      ), written as (
        insert into records
        select key, kind, id, version, change_id, updated_at, deleted_at, data,
-         photo_ids, device_id, earlier_change_ids
+         photo_ids, device_id, earlier_change_ids, was_clamped
        from advanced, json_populate_recordset(null::records, rows)
        on conflict (journal_key, kind, id) do update set
          version = excluded.version, change_id = excluded.change_id,
          updated_at = excluded.updated_at, deleted_at = excluded.deleted_at,
          data = excluded.data, photo_ids = excluded.photo_ids,
-         device_id = excluded.device_id, earlier_change_ids = excluded.earlier_change_ids
+         device_id = excluded.device_id, earlier_change_ids = excluded.earlier_change_ids,
+         was_clamped = excluded.was_clamped
      )
      select n from advanced`,
     { target: journal.key, tag: journal.rowTag, head, growth: sizeOf(rows) - sizeOf(before), rows },

@@ -75,6 +75,22 @@ test('a stamp from the future is clamped, and an old one that comes late erases 
   expect(keptNotes(journal)).toEqual(['second']);
 });
 
+test("a delayed answer with a future stamp does not replace the same device's newer one", () => {
+  const journal = newJournal();
+  journal.push('phone', answer('owner', 'newer', 0));
+  expect(journal.push('phone', answer('owner', 'delayed', DAY_MS))).toMatchObject({
+    status: 'refused',
+    current: { changeId: 'newer' },
+  });
+});
+
+test("an edit that loses to the same device's clamped change is kept", () => {
+  const journal = newJournal();
+  journal.push('phone', note('delayed', DAY_MS));
+  journal.push('phone', note('newer', -1));
+  expect(keptNotes(journal)).toEqual(['newer']);
+});
+
 test('no replaced version or refusal shows an unrevealed answer to the other seat', () => {
   const journal = newJournal();
   const { version } = journal.push('phone', answer('owner', 'Lisbon', 5));

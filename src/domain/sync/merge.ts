@@ -25,6 +25,8 @@ export interface JournalRow extends SyncedRecord {
   deviceId: string;
   /** The changes that stood here before, latest first. */
   earlierChangeIds: string[];
+  /** Its `updatedAt` was in the future, and was replaced with the time of its arrival. */
+  wasClamped: boolean;
 }
 
 interface MergeInput {
@@ -78,7 +80,7 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
   }
 
   function shown(row: JournalRow): SyncedRecord {
-    const { deviceId, earlierChangeIds, ...record } = row;
+    const { deviceId, earlierChangeIds, wasClamped, ...record } = row;
     return asSeenBy(member, record, findAnswer);
   }
 
@@ -102,6 +104,7 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
       data: { kind: loser.kind, recordId: loser.id, data: loser.data },
       deviceId,
       earlierChangeIds: [],
+      wasClamped: false,
     });
   }
 
@@ -115,7 +118,7 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
     if (data && !(data.answer && data.guess)) return 'Give both an answer and a guess.';
     if (isRevealed(change.id, findAnswer)) return "An answer can't be changed after the reveal.";
     // With no replaced version to keep the other in, the first answer to arrive stands.
-    return crossed ? 'You already answered this one on another device.' : undefined;
+    return crossed ? 'You already answered this one.' : undefined;
   }
 
   function take(change: Change): ChangeResult {
@@ -129,25 +132,27 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
     }
     if (member.linkState === 'unlinked') return refused(changeId, API_ERRORS.journal_closed[1]);
 
+    revision.updatedAt = clampStamp(revision.updatedAt, current, now);
+    revision.deletedAt &&= clampStamp(revision.deletedAt, undefined, now);
+    const wasClamped = revision.updatedAt !== change.updatedAt;
+    // Of one device's two changes, the later stamp was edited from the earlier. A clamp breaks this,
+    // because a delayed request gets a later stamp than the edits that followed it.
+    const isSequential = current?.deviceId === deviceId && !wasClamped && !current.wasClamped;
     // A base above the current version is one that a restore took back, and it followed this row.
     const isUnseen = !!current && current.version > (baseVersion ?? 0);
-    const crossed = isUnseen && current.deviceId !== deviceId;
+    const crossed = isUnseen && !isSequential;
     const reason = gameRefusal(change, crossed);
     if (reason)
       return { ...refused(changeId, reason), ...(current && { current: shown(current) }) };
 
-    revision.updatedAt = clampStamp(revision.updatedAt, current, now);
-    revision.deletedAt &&= clampStamp(revision.deletedAt, undefined, now);
     if (current && !isLater(revision, current)) {
-      if (current.deviceId !== deviceId) keepLoser(revision, current);
+      if (!isSequential) keepLoser(revision, current);
       return { changeId, status: 'superseded', current: shown(current) };
     }
 
-    // Clamped stamps can't put one device's edits in order, so this may be an old one come late.
-    const mayBeLate = isUnseen && revision.updatedAt !== change.updatedAt;
-    if (crossed || mayBeLate) keepLoser(current, revision);
+    if (crossed) keepLoser(current, revision);
     const earlierChangeIds = earlier.slice(0, REMEMBERED_CHANGES);
-    const row = write({ ...revision, deviceId, earlierChangeIds });
+    const row = write({ ...revision, deviceId, earlierChangeIds, wasClamped });
     if (row.kind === 'gameAnswer' && isRevealed(row.id, findAnswer)) {
       // The first answer went out without its text. A new version sends it again.
       const first = roundIds(row.id)

@@ -97,6 +97,7 @@ test.each([
   ['a newer format', () => editContents(zip, (c) => (c.format = 2)), 'made by a newer Fondays'],
   ['a password', () => zipWithOptions({ password: 'ours' }), 'has a password'],
   ['bzip2 compression', () => setCompressionMethod(12), 'a kind of compression'],
+  ['a ZIP inside a ZIP', () => zipSync({ 'Fondays.zip': zip }), 'another ZIP inside'],
   ['two backups', () => putFile('old/fondays.json', strToU8('{}')), 'more than one backup'],
   ['a download cut short', () => zip.slice(0, -40), 'the ZIP is incomplete'],
   ['a changed byte of text', () => flipBit('Beach'), "fondays.json can't be unpacked"],

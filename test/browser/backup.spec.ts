@@ -85,7 +85,7 @@ test('with a lapsed subscription, export, delete all and restore give the same j
   await phone.pick('Choose a backup', await jpeg());
   await phone.sees("That isn't a ZIP file");
   await phone.pick('Choose a backup', zip);
-  await phone.sees('Restore this backup?', 'You, and Sam once you are signed in and linked');
+  await phone.sees('Restore this backup?', 'You, and Sam once this phone is linked');
   await phone.set({ diskFull: true });
   await phone.tap('Restore');
   await phone.sees('Free up some space');

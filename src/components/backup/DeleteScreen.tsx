@@ -45,7 +45,7 @@ export function DeleteScreen(): ReactNode {
         <ListGroup>
           <ListRow
             title="Fondays on this phone"
-            detail="Journals, photos, drafts, the vault, your PIN, reminders, widgets and your plans' calendar events."
+            detail="Its journals, photos, drafts, vault, PIN, reminders, widgets and calendar events."
             icon="phone-portrait-outline"
             tone="blush"
           />
@@ -71,7 +71,7 @@ export function DeleteScreen(): ReactNode {
         <ListGroup>
           <ListRow
             title="Export a copy"
-            detail="Keep your journals in one ZIP."
+            detail="One ZIP to keep."
             icon="download-outline"
             tone="sage"
             onPress={() => router.navigate('/settings/backup')}

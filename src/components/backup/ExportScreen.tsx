@@ -80,7 +80,7 @@ export function ExportScreen(): ReactNode {
           <ToggleRow
             {...VAULT_ICON}
             title="Include vault photos"
-            detail={withVault ? 'Anyone with the ZIP can see them' : 'They are left out'}
+            detail={withVault ? 'Not encrypted in the ZIP' : 'They are left out'}
             value={withVault}
             onChange={setWithVault}
           />

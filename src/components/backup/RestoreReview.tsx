@@ -20,7 +20,7 @@ function describeAudience({ journal, couple, becomesPast }: RestoredJournal): st
   if (becomesPast) return 'Only you. It becomes a past journal, and your open one stays as it is.';
   if (journal.closedAt) return 'Only you, under Past journals.';
   if (journal.linkState === 'linked') return `You and ${partner}.`;
-  return `You, and ${partner} once you are signed in and linked.`;
+  return `You, and ${partner} once this phone is linked.`;
 }
 
 function CoupleJournalRow(restored: RestoredJournal): ReactNode {
@@ -60,7 +60,7 @@ export function RestoreReview({
           <Text role="heading" aria-level={2} variant="heading">
             Restore this backup?
           </Text>
-          <Text soft>Missing and deleted entries come back. Your newer edits stay.</Text>
+          <Text soft>Missing and deleted entries come back. Newer edits stay.</Text>
         </Column>
         <BackupCounts
           entryCount={plan.entryCount}

@@ -41,7 +41,7 @@ export function ForgotPinButton({ onResetAllowed }: { onResetAllowed(): void }):
     const isConfirmed = await ask({
       title: 'Forgot your PIN?',
       message:
-        'Confirm that this is your phone, then choose a new PIN 24 hours later. The wait keeps out anyone who borrows it. Nothing is erased.',
+        'Confirm that this is your phone, then choose a new PIN 24 hours later. Nothing is erased, and your PIN cancels the wait.',
       answers: [{ value: true, label: 'Start the 24 hours', variant: 'primary' }],
     });
     if (isConfirmed) await run(requestReset);

@@ -8,7 +8,7 @@ import { LegalLinks } from './LegalLinks';
 
 export function Privacy(): ReactNode {
   return (
-    <Screen title="Privacy" gap="sm">
+    <Screen title="Privacy">
       <Section title="What is kept where">
         <ListGroup>
           <ListRow
@@ -59,8 +59,8 @@ export function Privacy(): ReactNode {
             icon="trash-outline"
           />
         </ListGroup>
-        <LegalLinks />
       </Section>
+      <LegalLinks />
     </Screen>
   );
 }

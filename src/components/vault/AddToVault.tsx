@@ -72,7 +72,7 @@ function SourcePicker(): ReactNode {
         icon="images-outline"
         tone="lilac"
         title={pickedCount > 0 ? `Added ${importedCount} of ${pickedCount}` : 'For your eyes only'}
-        message="A photo you take goes only to the vault. One you choose also stays in your photo library, so you may want to delete it there."
+        message="A photo you take goes only to the vault. One you choose stays in your library too, until you delete it there."
       />
       {pickedCount > 0 && (
         <ProgressBar label="Adding photos" done={importedCount} total={pickedCount} />

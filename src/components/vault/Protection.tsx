@@ -40,8 +40,8 @@ export function Protection(): ReactNode {
           {needsCode && (
             <ListRow
               {...VAULT_ICON}
-              title="Enter your recovery code"
-              detail="It opens the photos from your other devices"
+              title={isCodeSaved ? 'Enter your other code' : 'Enter your recovery code'}
+              detail="It opens photos from other devices"
               onPress={() => router.navigate('/vault/enter-code')}
             />
           )}

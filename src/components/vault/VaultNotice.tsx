@@ -25,7 +25,7 @@ export function VaultNotice(): ReactNode {
   if (needsCode) {
     const message = isCodeSaved
       ? `${counted(recoverableCount, 'photo needs', 'photos need')} your other recovery code.`
-      : 'Your recovery code links this phone to your vault.';
+      : 'This phone needs your recovery code.';
     return <Notice {...KEY_NOTICE} message={message} action={ENTER_CODE} />;
   }
   if (isSyncOn && !isCodeSaved && localOnlyCount > 0) {

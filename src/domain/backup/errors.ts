@@ -4,6 +4,7 @@ import { Problem } from '../problem';
 export const BACKUP_ERRORS = {
   notAZip: "That isn't a ZIP file. Choose the one that Fondays exported.",
   notABackup: "That ZIP isn't a Fondays backup: there is no journal in it.",
+  nestedZip: 'That ZIP has another ZIP inside. Unzip it, then choose the inner one.',
   multipleBackups:
     'That ZIP holds more than one backup. Zip just the one you want, then try again.',
   encrypted: 'That ZIP has a password. Unzip it, zip it again without one, then try again.',

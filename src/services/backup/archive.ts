@@ -65,8 +65,10 @@ export function createArchiveWriter(
 async function findContentsEntry(file: PickedFile): Promise<ZipEntry> {
   let found: ZipEntry | undefined;
   let unpackedBytes = 0;
+  let hasNestedZip = false;
   for await (const entry of entriesOf(file)) {
     unpackedBytes += entry.size;
+    hasNestedZip ||= entry.path.endsWith('.zip');
     if (
       !`/${entry.path}`.endsWith(`/${CONTENTS_PATH}`) ||
       MACOS_METADATA_DIRECTORY.test(entry.path)
@@ -75,7 +77,7 @@ async function findContentsEntry(file: PickedFile): Promise<ZipEntry> {
     if (found) throw new Problem(BACKUP_ERRORS.multipleBackups);
     found = entry;
   }
-  if (!found) throw new Problem(BACKUP_ERRORS.notABackup);
+  if (!found) throw new Problem(BACKUP_ERRORS[hasNestedZip ? 'nestedZip' : 'notABackup']);
   if (found.size > BACKUP_LIMITS.textBytes) {
     throw new OversizedBackupError(
       `it holds over ${BACKUP_LIMITS.textBytes / MEGABYTE} MB of text`,

@@ -1,6 +1,7 @@
 // ZIP files of any size, one entry in memory at a time. This build of zip.js is plain JavaScript, and
 // its version is pinned: later ones hold an `import()` of a variable, which Hermes cannot compile.
 import {
+  configure,
   ERR_ENCRYPTED,
   ERR_UNSUPPORTED_COMPRESSION,
   Reader,
@@ -19,7 +20,10 @@ const ZIP_SIGNATURE = [0x50, 0x4b];
 // The central directory is the only part that is read in a single piece.
 const MAX_DIRECTORY_BYTES = 96 * MEGABYTE;
 
-export type AddEntry = (path: string, bytes: Uint8Array) => Promise<unknown>;
+// Each chunk is a native file call on a phone, and the default size is 64 KB.
+configure({ chunkSize: MEGABYTE });
+
+type AddEntry = (path: string, bytes: Uint8Array) => Promise<unknown>;
 
 export interface ZipEntry {
   path: string;

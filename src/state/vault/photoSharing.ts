@@ -2,7 +2,7 @@ import { nameAt, otherSeat, type CoupleJournal } from '@/domain/journals';
 import { photoIdsOf } from '@/domain/records/record';
 import type { Core } from '../core';
 
-export interface PhotoSharing {
+interface PhotoSharing {
   /** The linked partner who has the photo, and would lose it. */
   partnerName: string | undefined;
   /** The photo is in a journal that an unlink made read-only, on the server too. */

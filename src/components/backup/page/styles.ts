@@ -44,7 +44,8 @@ li { padding: 3px 10px; border-radius: ${radius.tile}px; background: var(--chip)
   background: var(--card); box-shadow: var(--shadow);
 }
 article { display: grid; gap: 6px; grid-template-columns: repeat(4, 1fr); align-content: start }
-article > a:first-child, article > .body { grid-column: 1 / -1 }
+article > a { order: 1 }
+article > a:first-child, article > .body { order: 0; grid-column: 1 / -1 }
 article img, .vault img { aspect-ratio: 1; border-radius: ${radius.field}px }
 article > a:first-child img { aspect-ratio: 4 / 3; border-radius: ${radius.photo}px }
 .cards:has(img) article:not(:has(img)) { align-content: center; background: linear-gradient(160deg, var(--blush), var(--card)) }

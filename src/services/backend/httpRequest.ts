@@ -1,7 +1,6 @@
 // One request to the API. Only the API's own shapes are believed: a hotel's sign-in page or a
 // proxy's error page counts as no answer, so it can neither empty the queue nor sign anyone out.
 import type { AxiosInstance, AxiosRequestConfig, AxiosResponse } from 'axios';
-import { strFromU8 } from 'fflate';
 import type * as z from 'zod';
 import { API_ERRORS, type ApiErrorCode } from '@/domain/sync/errors';
 import { errorReply } from '@/domain/sync/protocol';
@@ -13,7 +12,7 @@ function errorIn(body: unknown): z.output<typeof errorReply>['error'] | undefine
   try {
     // A photo's refusal arrives as bytes, as the photo would have.
     const isBytes = body instanceof ArrayBuffer || body instanceof Uint8Array;
-    return errorReply.parse(isBytes ? JSON.parse(strFromU8(new Uint8Array(body))) : body).error;
+    return errorReply.parse(isBytes ? JSON.parse(new TextDecoder().decode(body)) : body).error;
   } catch {
     return undefined;
   }

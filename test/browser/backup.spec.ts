@@ -78,7 +78,7 @@ test('with a lapsed subscription, export, delete all and restore give the same j
   await phone.fill({ 'Type DELETE to confirm': 'delet' });
   await expect(phone.control('Delete all data')).toBeDisabled();
   await confirmDeletion(phone);
-  await phone.sees('A journal that lives on your phone');
+  await expect(phone.control('I have an invite')).toBeVisible();
   expect((await phone.files()).size).toBe(0);
 
   await phone.launch('/restore');
@@ -155,7 +155,7 @@ test("Delete all data leaves nothing of the user but the partner's read-only cop
   await owner.tap('Settings', 'Delete all data');
   await owner.sees(ownerEmail, 'keeps a read-only copy');
   await confirmDeletion(owner);
-  await owner.sees('A journal that lives on your phone');
+  await expect(owner.control('I have an invite')).toBeVisible();
 
   expect(findTraces(await dumpDatabase(cloud))).toEqual([sharedPhoto]);
   await expect(async () =>
@@ -184,7 +184,7 @@ test('offline, Delete all data says that only this phone can be wiped', async ({
   expect((await readPhoneStorage(phone)).text).toContain(email);
 
   await phone.tap('Delete all data', 'Wipe this phone');
-  await phone.sees('A journal that lives on your phone');
+  await expect(phone.control('I have an invite')).toBeVisible();
   expect((await readPhoneStorage(phone)).text).not.toContain(email);
   expect(await dumpDatabase(cloud)).toContain(email);
 });

@@ -193,7 +193,9 @@ test('two devices share a vault through the recovery code, and the server holds 
   const [firstIds, secondIds] = [await listPhotoIds(first), await listPhotoIds(second)];
   expect(await classifyServerFiles(cloud, [...firstIds, ...secondIds])).toEqual([]);
 
-  await first.tap('Settings', 'Vault');
+  await first.tap('Settings', 'Cloud sync');
+  await first.sees("Your vault doesn't sync until it has a recovery code");
+  await first.tap('Set up');
   await enterPin(first);
   await first.tap('Get code');
   const code = await first.text(/\w{4}-\w{4}-\w{4}/).innerText();

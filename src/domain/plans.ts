@@ -8,7 +8,7 @@ import {
   type Instant,
   type TimeOfDay,
 } from './days';
-import * as field from './records/fields';
+import { day as daySchema } from './records/fields';
 import type { DataOf } from './records/kinds';
 import { compareText } from './text';
 
@@ -70,7 +70,7 @@ export function readStart(
   shown?: ShownStart,
 ): Instant | { field: keyof WallTime; problem: string } {
   if (shown?.date === date && shown.time === time) return shown.startsAt;
-  const problem = field.day.safeParse(date).error?.issues[0]?.message;
+  const problem = daySchema.safeParse(date).error?.issues[0]?.message;
   if (problem) return { field: 'date', problem };
   if (!time) return { field: 'time', problem: 'Choose a time' };
   const moment = localMoment(date, time);

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { useState, type ReactNode } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/useTheme';
 import { Field, FieldFace, type FieldProps } from './Field';
@@ -23,6 +23,10 @@ export function PickerField<Value extends string>({
   const face = (
     <FieldFace text={text} icon="chevron-down" isEmpty={!chosen} invalid={!!labels.error} />
   );
+  const items = useMemo(
+    () => options.map((option) => <Picker.Item key={option.value} {...option} />),
+    [options],
+  );
   const picker = (
     <Picker
       aria-label={labels.label}
@@ -34,9 +38,7 @@ export function PickerField<Value extends string>({
       itemStyle={{ color: theme.text }}
       style={Platform.OS !== 'ios' && styles.overFace}
     >
-      {options.map((option) => (
-        <Picker.Item key={option.value} {...option} />
-      ))}
+      {items}
     </Picker>
   );
   // iOS draws a wheel in place. Elsewhere the picker is a button that opens a list.

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import type { Day } from '@/domain/days';
 import { assembleRound, type Round } from '@/domain/game/round';
-import * as field from '@/domain/records/fields';
+import { day as daySchema } from '@/domain/records/fields';
 import { gameRecordId } from '@/domain/sync/secrecy';
 import { membershipIn } from '@/domain/sync/standing';
 import { useToday } from '@/state/hooks';
@@ -20,7 +20,7 @@ function useBothSeats<K extends 'gameAnswer' | 'gameMark'>(kind: K, date: Day) {
 export function useRound(day?: string): { round: Round | undefined; loading: Loading } {
   const journal = useJournal();
   const today = useToday();
-  const date = field.day.safeParse(day ?? today).data ?? today;
+  const date = day && day !== today && daySchema.safeParse(day).success ? day : today;
   const [answers, loading] = useBothSeats('gameAnswer', date);
   const [marks, marksLoading] = useBothSeats('gameMark', date);
   const unread = [loading, marksLoading].find(

@@ -1,8 +1,27 @@
 // Every kind of record, declared once. Forms, storage, sync, the server's checks, search and export
 // all follow from here. Schemas are loose, so that fields from a later release survive.
-import * as z from 'zod';
+import { z } from 'zod';
 import { PERSONAL, SEATS } from '../journals';
-import * as field from './fields';
+import {
+  amount,
+  currency,
+  day,
+  instant,
+  MAX_ANSWER,
+  MAX_NAME,
+  MAX_PHOTOS,
+  MAX_TRIP_PHOTOS,
+  MAX_TRIP_PLACES,
+  name,
+  note,
+  photoIds,
+  place,
+  recordId,
+  requiredText,
+  text,
+  title,
+  uuid,
+} from './fields';
 
 export interface KindRules<Data> {
   /** What one is called in a sentence. */
@@ -21,11 +40,18 @@ export interface KindRules<Data> {
   when?(data: Data): string;
 }
 
-function kind<Schema extends z.ZodType>(
-  schema: Schema,
+/** The schema is built on first use, so that a launch reads and sorts records without loading zod. */
+function defineKind<Schema extends z.ZodType>(
+  createSchema: () => Schema,
   rules: KindRules<z.output<Schema>>,
-): KindRules<z.output<Schema>> & { schema: Schema } {
-  return { ...rules, schema };
+): KindRules<z.output<Schema>> & { readonly schema: Schema } {
+  let schema: Schema | undefined;
+  return {
+    ...rules,
+    get schema() {
+      return (schema ??= createSchema());
+    },
+  };
 }
 
 /** Keeps unknown fields when parsing, while its type names only the known ones. */
@@ -33,35 +59,35 @@ function fields<Shape extends z.ZodRawShape>(shape: Shape): z.ZodObject<Shape> {
   return z.looseObject(shape) as unknown as z.ZodObject<Shape>;
 }
 
-const seat = z.enum(SEATS);
-
-const coordinate = (label: string, limit: number) => {
+const createCoordinateSchema = (label: string, limit: number) => {
   const message = `${label} runs from -${limit} to ${limit}`;
   return z.number(message).min(-limit, message).max(limit, message).nullable().default(null);
 };
 
-const tripPlace = fields({
-  name: field.name,
-  lat: coordinate('Latitude', 90),
-  lng: coordinate('Longitude', 180),
-})
-  .refine(({ lat, lng }) => lat === null || lng !== null, {
-    path: ['lng'],
-    error: 'Add the longitude too',
+const createTripPlaceSchema = () =>
+  fields({
+    name,
+    lat: createCoordinateSchema('Latitude', 90),
+    lng: createCoordinateSchema('Longitude', 180),
   })
-  .refine(({ lat, lng }) => lng === null || lat !== null, {
-    path: ['lat'],
-    error: 'Add the latitude too',
-  });
+    .refine(({ lat, lng }) => lat === null || lng !== null, {
+      path: ['lng'],
+      error: 'Add the longitude too',
+    })
+    .refine(({ lat, lng }) => lng === null || lat !== null, {
+      path: ['lat'],
+      error: 'Add the latitude too',
+    });
 
 export const kinds = {
   /** Its id is the journal's. The names are the owner's, then the partner's; the photo is the cover. */
-  couple: kind(
-    fields({
-      startDate: field.day,
-      names: z.tuple([field.name, field.name]),
-      photoIds: field.photoIds(1),
-    }),
+  couple: defineKind(
+    () =>
+      fields({
+        startDate: day,
+        names: z.tuple([name, name]),
+        photoIds: photoIds(1),
+      }),
     {
       noun: 'names and start date',
       livesIn: 'couple',
@@ -71,8 +97,8 @@ export const kinds = {
     },
   ),
 
-  specialDay: kind(
-    fields({ title: field.title, date: field.day, repeatsYearly: z.boolean().default(true) }),
+  specialDay: defineKind(
+    () => fields({ title, date: day, repeatsYearly: z.boolean().default(true) }),
     {
       noun: 'special day',
       livesIn: 'couple',
@@ -82,14 +108,15 @@ export const kinds = {
     },
   ),
 
-  memory: kind(
-    fields({
-      title: field.title,
-      date: field.day,
-      note: field.note,
-      photoIds: field.photoIds(field.MAX_PHOTOS),
-      authorId: seat,
-    }),
+  memory: defineKind(
+    () =>
+      fields({
+        title,
+        date: day,
+        note,
+        photoIds: photoIds(MAX_PHOTOS),
+        authorId: z.enum(SEATS),
+      }),
     {
       noun: 'memory',
       livesIn: 'couple',
@@ -100,15 +127,16 @@ export const kinds = {
     },
   ),
 
-  plan: kind(
-    fields({
-      title: field.title,
-      startsAt: field.instant,
-      place: field.place,
-      note: field.note,
-      personId: field.recordId.nullable().default(null),
-      status: z.enum(['planned', 'done', 'cancelled']).default('planned'),
-    }),
+  plan: defineKind(
+    () =>
+      fields({
+        title,
+        startsAt: instant,
+        place,
+        note,
+        personId: recordId.nullable().default(null),
+        status: z.enum(['planned', 'done', 'cancelled']).default('planned'),
+      }),
     {
       noun: 'plan',
       livesIn: 'either',
@@ -119,13 +147,14 @@ export const kinds = {
     },
   ),
 
-  bucketItem: kind(
-    fields({
-      title: field.title,
-      kind: z.enum(['place', 'activity']),
-      done: z.boolean().default(false),
-      doneAt: field.instant.nullable().default(null),
-    }),
+  bucketItem: defineKind(
+    () =>
+      fields({
+        title,
+        kind: z.enum(['place', 'activity']),
+        done: z.boolean().default(false),
+        doneAt: instant.nullable().default(null),
+      }),
     {
       noun: 'bucket list item',
       livesIn: 'couple',
@@ -134,20 +163,21 @@ export const kinds = {
     },
   ),
 
-  trip: kind(
-    fields({
-      title: field.title,
-      startDate: field.day,
-      endDate: field.day,
-      places: z
-        .array(tripPlace)
-        .max(field.MAX_TRIP_PLACES, `Keep it to ${field.MAX_TRIP_PLACES} places`)
-        .default([]),
-      photoIds: field.photoIds(field.MAX_TRIP_PHOTOS),
-    }).refine(({ startDate, endDate }) => endDate >= startDate, {
-      path: ['endDate'],
-      error: 'The end date must be on or after the start date',
-    }),
+  trip: defineKind(
+    () =>
+      fields({
+        title,
+        startDate: day,
+        endDate: day,
+        places: z
+          .array(createTripPlaceSchema())
+          .max(MAX_TRIP_PLACES, `Keep it to ${MAX_TRIP_PLACES} places`)
+          .default([]),
+        photoIds: photoIds(MAX_TRIP_PHOTOS),
+      }).refine(({ startDate, endDate }) => endDate >= startDate, {
+        path: ['endDate'],
+        error: 'The end date must be on or after the start date',
+      }),
     {
       noun: 'trip',
       livesIn: 'couple',
@@ -159,20 +189,21 @@ export const kinds = {
   ),
 
   /** Its id is `<date>:<seat>`. The other seat's has no `answer` and `guess` until the reveal. */
-  gameAnswer: kind(
-    fields({
-      date: field.day,
-      seat,
-      questionId: z.string().regex(/^q\d{3}$/),
-      answer: field.requiredText(field.MAX_ANSWER).optional(),
-      guess: field.requiredText(field.MAX_ANSWER).optional(),
-      submittedAt: field.instant,
-    }),
+  gameAnswer: defineKind(
+    () =>
+      fields({
+        date: day,
+        seat: z.enum(SEATS),
+        questionId: z.string().regex(/^q\d{3}$/),
+        answer: requiredText(MAX_ANSWER).optional(),
+        guess: requiredText(MAX_ANSWER).optional(),
+        submittedAt: instant,
+      }),
     { noun: 'game answer', livesIn: 'couple', role: 'game', when: ({ date }) => date },
   ),
 
   /** Its id is `<date>:<seat>`: that seat's word on whether the other's guess matched its answer. */
-  gameMark: kind(fields({ date: field.day, seat, matched: z.boolean() }), {
+  gameMark: defineKind(() => fields({ date: day, seat: z.enum(SEATS), matched: z.boolean() }), {
     noun: 'match mark',
     livesIn: 'couple',
     role: 'game',
@@ -180,21 +211,22 @@ export const kinds = {
   }),
 
   /** Its id is `PROFILE_ID`. */
-  profile: kind(fields({ displayName: field.name, currency: field.currency }), {
+  profile: defineKind(() => fields({ displayName: name, currency }), {
     noun: 'profile',
     livesIn: 'personal',
     role: 'header',
     headline: ({ displayName }) => displayName,
   }),
 
-  person: kind(
-    fields({
-      name: field.name,
-      metVia: field.place,
-      status: z.enum(['seeing', 'paused', 'ended']).default('seeing'),
-      notes: field.note,
-      photoIds: field.photoIds(field.MAX_PHOTOS),
-    }),
+  person: defineKind(
+    () =>
+      fields({
+        name,
+        metVia: place,
+        status: z.enum(['seeing', 'paused', 'ended']).default('seeing'),
+        notes: note,
+        photoIds: photoIds(MAX_PHOTOS),
+      }),
     {
       noun: 'person',
       livesIn: 'personal',
@@ -204,18 +236,19 @@ export const kinds = {
     },
   ),
 
-  dateLog: kind(
-    fields({
-      personId: z.string().min(1, 'Choose who it was with').pipe(field.recordId),
-      date: field.day,
-      place: field.place,
-      feeling: z.literal([1, 2, 3, 4, 5], 'Choose how it felt, from 1 to 5'),
-      feelingTag: field.text(field.MAX_NAME).nullable().default(null),
-      spent: field.amount.default('0'),
-      currency: field.currency,
-      notes: field.note,
-      photoIds: field.photoIds(field.MAX_PHOTOS),
-    }),
+  dateLog: defineKind(
+    () =>
+      fields({
+        personId: z.string().min(1, 'Choose who it was with').pipe(recordId),
+        date: day,
+        place,
+        feeling: z.literal([1, 2, 3, 4, 5], 'Choose how it felt, from 1 to 5'),
+        feelingTag: text(MAX_NAME).nullable().default(null),
+        spent: amount.default('0'),
+        currency,
+        notes: note,
+        photoIds: photoIds(MAX_PHOTOS),
+      }),
     {
       noun: 'date',
       livesIn: 'personal',
@@ -227,25 +260,30 @@ export const kinds = {
   ),
 
   /** Its one photo is sealed under the key `keyId`. `sourceId` is the plain photo that it replaced. */
-  vaultPhoto: kind(
-    fields({
-      photoIds: z.tuple([field.uuid]),
-      keyId: field.uuid,
-      sourceId: field.uuid.nullable().default(null),
-      /** The record that it was moved from. */
-      origin: fields({ journalId: field.recordId, kind: z.string().max(40), id: field.recordId })
-        .nullable()
-        .default(null),
-      createdAt: field.instant,
-    }),
+  vaultPhoto: defineKind(
+    () =>
+      fields({
+        photoIds: z.tuple([uuid]),
+        keyId: uuid,
+        sourceId: uuid.nullable().default(null),
+        /** The record that it was moved from. */
+        origin: fields({ journalId: recordId, kind: z.string().max(40), id: recordId })
+          .nullable()
+          .default(null),
+        createdAt: instant,
+      }),
     { noun: 'vault photo', livesIn: 'personal', role: 'vault', when: ({ createdAt }) => createdAt },
   ),
 
   /** Its id is a plain photo's that went to the vault. It outlasts the vault's copy. */
-  hiddenPhoto: kind(fields({}), { noun: 'hidden photo', livesIn: 'personal', role: 'vault' }),
+  hiddenPhoto: defineKind(() => fields({}), {
+    noun: 'hidden photo',
+    livesIn: 'personal',
+    role: 'vault',
+  }),
 
   /** Its id is a `keyId`. It exists once the recovery code that seals the key has been saved. */
-  vaultKey: kind(fields({ sealedKey: z.string().max(400), createdAt: field.instant }), {
+  vaultKey: defineKind(() => fields({ sealedKey: z.string().max(400), createdAt: instant }), {
     noun: 'vault key',
     livesIn: 'personal',
     role: 'vault',
@@ -253,17 +291,18 @@ export const kinds = {
   }),
 
   /** The losing side of two edits that crossed. It is born deleted, and so lasts 30 days. */
-  replaced: kind(
-    fields({
-      kind: z.string().max(40),
-      recordId: field.recordId,
-      data: z.looseObject({ photoIds: z.array(field.uuid).optional() }),
-    }),
+  replaced: defineKind(
+    () =>
+      fields({
+        kind: z.string().max(40),
+        recordId,
+        data: z.looseObject({ photoIds: z.array(uuid).optional() }),
+      }),
     { noun: 'replaced version', livesIn: 'either', role: 'system' },
   ),
 
   /** Written by the server alone, under the photo's id: the sizes of it that the server holds. */
-  photo: kind(fields({ thumb: z.boolean(), full: z.boolean() }), {
+  photo: defineKind(() => fields({ thumb: z.boolean(), full: z.boolean() }), {
     noun: 'photo',
     livesIn: 'either',
     role: 'system',

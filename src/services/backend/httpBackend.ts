@@ -1,21 +1,21 @@
 import type { AxiosInstance, AxiosRequestConfig } from 'axios';
-import * as z from 'zod';
-import { hasSignature, JPEG_SIGNATURE, SEALED_SIGNATURE } from '@/domain/photos';
-import * as api from '@/domain/sync/protocol';
+import type * as z from 'zod';
+import {
+  couple,
+  devicesReply,
+  inviteReply,
+  pullReply,
+  pushReply,
+  tokenReply,
+} from '@/domain/sync/protocol';
 import type { Backend, BackendSession } from './backend';
 import { ANSWER_TIMEOUT_MS, request } from './httpRequest';
+import { emptyReply, photoReply } from './replySchemas';
 
 // Enough for a full page of records, or the largest photo, on a weak mobile signal.
 const PULL_TIMEOUT_MS = 45_000;
 const PHOTO_TIMEOUT_MS = 180_000;
 const WEAK_SIGNAL_BYTES_PER_MS = 4;
-
-const done = z.object({}).transform(() => undefined);
-
-const photoBytes = z
-  .custom<ArrayBuffer>()
-  .transform((body) => new Uint8Array(body))
-  .refine((bytes) => hasSignature(bytes, JPEG_SIGNATURE) || hasSignature(bytes, SEALED_SIGNATURE));
 
 function createSession(http: AxiosInstance, token: string): BackendSession {
   function send<Reply>(config: AxiosRequestConfig, reply: z.ZodType<Reply>): Promise<Reply> {
@@ -29,7 +29,7 @@ function createSession(http: AxiosInstance, token: string): BackendSession {
     async push(changes) {
       const timeout = ANSWER_TIMEOUT_MS + JSON.stringify(changes).length / WEAK_SIGNAL_BYTES_PER_MS;
       const config = { method: 'post', url: '/sync/push', data: { changes } };
-      return (await send({ ...config, timeout: Math.ceil(timeout) }, api.pushReply)).results;
+      return (await send({ ...config, timeout: Math.ceil(timeout) }, pushReply)).results;
     },
     pull: (since, wait, signal) =>
       send(
@@ -39,7 +39,7 @@ function createSession(http: AxiosInstance, token: string): BackendSession {
           timeout: PULL_TIMEOUT_MS,
           ...(signal && { signal }),
         },
-        api.pullReply,
+        pullReply,
       ),
 
     upload: (photo, bytes) =>
@@ -53,7 +53,7 @@ function createSession(http: AxiosInstance, token: string): BackendSession {
           headers: { 'Content-Type': 'application/octet-stream' },
           timeout: PHOTO_TIMEOUT_MS,
         },
-        done,
+        emptyReply,
       ),
     download: ({ id, size }) =>
       send(
@@ -63,21 +63,21 @@ function createSession(http: AxiosInstance, token: string): BackendSession {
           responseType: 'arraybuffer',
           timeout: PHOTO_TIMEOUT_MS,
         },
-        photoBytes,
+        photoReply,
       ),
 
     invite: (coupleId, entitlement) =>
-      post('/couples/invite', { coupleId, entitlement }, api.inviteReply),
-    cancelInvite: (coupleId) => post('/couples/cancel-invite', { coupleId }, api.couple),
-    accept: (code) => post('/couples/accept', { code }, api.couple),
+      post('/couples/invite', { coupleId, entitlement }, inviteReply),
+    cancelInvite: (coupleId) => post('/couples/cancel-invite', { coupleId }, couple),
+    accept: (code) => post('/couples/accept', { code }, couple),
     reportEntitlement: (coupleId, entitlement) =>
-      post('/couples/entitlement', { coupleId, entitlement }, api.couple),
-    unlink: (coupleId) => post('/couples/unlink', { coupleId }, api.couple),
-    leave: (coupleId) => post('/couples/leave', { coupleId }, done),
+      post('/couples/entitlement', { coupleId, entitlement }, couple),
+    unlink: (coupleId) => post('/couples/unlink', { coupleId }, couple),
+    leave: (coupleId) => post('/couples/leave', { coupleId }, emptyReply),
 
-    devices: () => send({ url: '/devices' }, api.devicesReply).then(({ devices }) => devices),
-    signOut: (deviceId) => send({ method: 'delete', url: `/devices/${deviceId}` }, done),
-    deleteAccount: () => send({ method: 'delete', url: '/account' }, done),
+    devices: () => send({ url: '/devices' }, devicesReply).then(({ devices }) => devices),
+    signOut: (deviceId) => send({ method: 'delete', url: `/devices/${deviceId}` }, emptyReply),
+    deleteAccount: () => send({ method: 'delete', url: '/account' }, emptyReply),
   };
 }
 
@@ -85,8 +85,8 @@ function createSession(http: AxiosInstance, token: string): BackendSession {
 export function createHttpBackend(http: AxiosInstance): Backend {
   return {
     requestCode: (email) =>
-      request(http, { method: 'post', url: '/auth/code', data: { email } }, done),
-    signIn: (data) => request(http, { method: 'post', url: '/auth/token', data }, api.tokenReply),
+      request(http, { method: 'post', url: '/auth/code', data: { email } }, emptyReply),
+    signIn: (data) => request(http, { method: 'post', url: '/auth/token', data }, tokenReply),
     session: (token) => createSession(http, token),
   };
 }

@@ -1,7 +1,12 @@
 import type * as z from 'zod';
 import { Problem } from '@/domain/problem';
 import { MAX_TITLE } from '@/domain/records/fields';
-import * as api from '@/domain/sync/protocol';
+import {
+  type Device,
+  type TokenReply,
+  email as emailSchema,
+  signInCode as signInCodeSchema,
+} from '@/domain/sync/protocol';
 import { apiProblem, failedWith } from '@/services/backend/backend';
 import { queueEverything } from '@/services/sync/resend';
 import type { Core } from '../core';
@@ -9,7 +14,7 @@ import type { Connection } from './connection';
 import { countUnsynced, type Unsynced } from './unsynced';
 
 /** A sign-in that the server has accepted. */
-interface Admission extends api.TokenReply {
+interface Admission extends TokenReply {
   email: string;
   heldInvite: string | null;
 }
@@ -43,7 +48,7 @@ export interface SignInActions {
   signOut(): Promise<void>;
   /** Off keeps the sign-in. On needs one: without it, it rejects, so check `isSignedIn` first. */
   setSyncEnabled(enabled: boolean): Promise<void>;
-  devices(): Promise<api.Device[]>;
+  devices(): Promise<Device[]>;
   /** For another device. This one uses `signOut`. */
   signOutDevice(deviceId: string): Promise<void>;
   /**
@@ -85,10 +90,10 @@ export function signInActions(core: Core, connection: Connection): SignInActions
 
   return {
     admit,
-    requestCode: async (email) => backend.requestCode(checked(api.email, email)),
+    requestCode: async (email) => backend.requestCode(checked(emailSchema, email)),
     async signIn(typedEmail, typedCode) {
-      const email = checked(api.email, typedEmail);
-      const code = checked(api.signInCode, typedCode);
+      const email = checked(emailSchema, typedEmail);
+      const code = checked(signInCodeSchema, typedCode);
       const deviceName = [...system.deviceName.trim()].slice(0, MAX_TITLE).join('') || 'Phone';
       const reply = await backend.signIn({ email, code, deviceName });
       const { user, session, heldInvite } = saved.getState();

@@ -1,4 +1,5 @@
-import { test } from './support/fixtures';
+import { dateWith, person, singleWith } from './support/dating';
+import { expect, test } from './support/fixtures';
 import { COUPLE, PROFILE } from './support/phone';
 
 test('search ignores case and accents, and stays within the current mode', async ({
@@ -45,4 +46,11 @@ test('search ignores case and accents, and stays within the current mode', async
   await phone.sees('CAFÉ LUNA terrace');
   await phone.fill({ 'Search your journal': 'city break' });
   await phone.sees('Nothing found');
+});
+
+test('a search result for a date names its person', async ({ openPhone }) => {
+  const seed = singleWith(person('Noor'), dateWith('Noor', { place: 'The pier' }));
+  const phone = await openPhone({ seed, path: '/search' });
+  await phone.fill({ 'Search your journal': 'pier' });
+  await expect(phone.control('The pier')).toContainText('Noor');
 });

@@ -31,12 +31,9 @@ export default function RootLayout(): ReactNode {
           {/* Measures the insets again, below any banner. */}
           <SafeAreaProvider>
             <Stack screenOptions={STACK_OPTIONS}>
-              <Stack.Screen name="index" />
+              {/* The first screen whose guard passes is the initial route, so a launch needs no redirect. */}
               <Stack.Protected guard={place === 'welcome'}>
-                <Stack.Screen name="welcome" />
-              </Stack.Protected>
-              <Stack.Protected guard={!hasOpenJournal}>
-                <Stack.Screen name="start-couple" />
+                <Stack.Screen name="index" />
               </Stack.Protected>
               <Stack.Protected guard={place === 'offer'}>
                 <Stack.Screen name="offer" />
@@ -49,6 +46,9 @@ export default function RootLayout(): ReactNode {
               </Stack.Protected>
               <Stack.Protected guard={place === 'couple' || place === 'single'}>
                 <Stack.Screen name="(shared)" />
+              </Stack.Protected>
+              <Stack.Protected guard={!hasOpenJournal}>
+                <Stack.Screen name="start-couple" />
               </Stack.Protected>
             </Stack>
           </SafeAreaProvider>

@@ -17,13 +17,13 @@ export function PlainStack(): ReactNode {
 /** A screen that a link opened has nothing behind it, and goes to the start instead. */
 export function goBack(): void {
   if (router.canGoBack()) router.back();
-  else router.replace('/');
+  else router.replace('/start');
 }
 
 /** Gives a function that drops every open screen and shows the first one of the current mode. */
 export function useGoHome(): () => void {
   const root = useNavigation<{ reset(state: { routes: { name: string }[] }): void }>('/');
-  return () => root.reset({ routes: [{ name: 'index' }] });
+  return () => root.reset({ routes: [{ name: 'start' }] });
 }
 
 /** Makes a route of a screen, whose props are then the route's parameters. */

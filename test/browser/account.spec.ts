@@ -179,3 +179,11 @@ test('an account deleted elsewhere leaves the journal, to export or erase', asyn
   await phone.tap('Options', 'Erase this phone');
   await expect(phone.page).toHaveURL(/settings\/delete/);
 });
+
+test('an offline launch shows the offline banner on Home', async ({ openPhone, cloud }) => {
+  const phone = await openPhone({ cloud, seed });
+  await signIn(phone, cloud);
+  await phone.set({ offline: true });
+  await phone.launch();
+  await phone.sees(OFFLINE, 'Together since');
+});

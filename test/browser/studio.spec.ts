@@ -13,5 +13,5 @@ test('Back on one phone of the studio leaves the other phone where it is', async
   await expect.poll(getPaths).toEqual(['/start-couple', '/join']);
   await phoneA.getByRole('button', { name: 'Back', exact: true }).click();
 
-  await expect.poll(getPaths).toEqual(['/welcome', '/join']);
+  await expect.poll(getPaths).toEqual(['/', '/join']);
 });

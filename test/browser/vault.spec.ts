@@ -22,9 +22,8 @@ const sealedFiles = (photos) => Array(2 * photos).fill('sealed');
 const readableFiles = (photos) => Array(2 * photos).fill('readable');
 const classifyPhoneFiles = async (phone) => [...(await phone.files()).values()].map(classifyFile);
 const listPhotoIds = async (phone) => [...(await phone.files()).keys()].map((n) => n.split('.')[0]);
-// A file may go between being listed and being read.
 const expectPhoneFiles = (phone, expected) =>
-  expect(async () => expect(await classifyPhoneFiles(phone)).toEqual(expected)).toPass();
+  expect.poll(() => classifyPhoneFiles(phone)).toEqual(expected);
 const expectPhotoCount = (phone, count) =>
   expect.poll(() => phone.photosShown()).toHaveLength(count);
 

@@ -4,12 +4,11 @@ import { createStore } from 'zustand/vanilla';
 import { GlanceLinks } from '@/components/glance/GlanceLinks';
 import { FondaysContext } from '@/state/hooks';
 
-jest.mock('expo-router', () => ({ usePathname: () => '/' }));
-
 test("a widget's link leaves the past journal that is being visited", () => {
   const visiting = createStore(() => ({ journalId: 'past' }));
+  const services = { glance: { onReminderTapped: jest.fn() } };
   render(
-    <FondaysContext value={{ visiting }}>
+    <FondaysContext value={{ services, visiting }}>
       <GlanceLinks />
     </FondaysContext>,
   );

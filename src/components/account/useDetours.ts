@@ -11,8 +11,6 @@ export function useHeldInvite(): void {
   const heldAtLaunch = useRef(useAccount('heldInvite'));
   const path = usePathname();
   useEffect(() => {
-    // The start route has yet to choose the first screen.
-    if (path === '/') return;
     const code = heldAtLaunch.current;
     heldAtLaunch.current = null;
     if (code && !path.startsWith('/invite/')) router.navigate(`/invite/${code}`);
@@ -25,7 +23,8 @@ export function useReturnToSignIn(): void {
   const hasBeenTold = useRef(isSignedOut);
   const path = usePathname();
   useEffect(() => {
-    if (path === '/' || EDITOR_PATH.test(path)) return;
+    // The redirect of `/start` would replace the sign-in screen.
+    if (path === '/start' || EDITOR_PATH.test(path)) return;
     if (isSignedOut && !hasBeenTold.current) openSignIn();
     hasBeenTold.current = isSignedOut;
   }, [isSignedOut, path]);

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { router } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
 import { Linking } from 'react-native';
 import { useApp } from '@/state/hooks';
@@ -6,17 +6,14 @@ import { useApp } from '@/state/hooks';
 /** Opens a tapped reminder's screen. Reminders and widgets both target the current journal. */
 export function GlanceLinks(): ReactNode {
   const { services, visiting } = useApp();
-  // A launch redirects to its first screen, which would replace one that was opened sooner.
-  const hasLanded = usePathname() !== '/';
   useEffect(() => {
-    if (!hasLanded) return undefined;
     const listening = new AbortController();
     services.glance.onReminderTapped((path) => {
       visiting.setState({ journalId: null });
       router.navigate(path);
     }, listening.signal);
     return () => listening.abort();
-  }, [services, visiting, hasLanded]);
+  }, [services, visiting]);
   useEffect(() => {
     // expo-router navigates to a widget's URL by itself.
     const subscription = Linking.addEventListener('url', () =>

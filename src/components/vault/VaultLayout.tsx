@@ -11,7 +11,7 @@ export function VaultLayout(): ReactNode {
   // `router.back` would only pop the inner stack, which the gate covers.
   function leaveVault(): void {
     if (navigation.canGoBack()) navigation.goBack();
-    else router.replace('/');
+    else router.replace('/start');
   }
 
   return (

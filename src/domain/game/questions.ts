@@ -25,13 +25,26 @@ export function questionById(id: string): Question {
   return { id, text: 'Update Fondays to read this question.', category: 'us' };
 }
 
-/** Goes round and round the names, in an order that is this couple's own. */
-function inTurn<Name extends string>(names: Name[], coupleId: string, turn: number): Name {
+// A rank is a SHA-1 hash, and one question needs 30 of them.
+const rankCache = new Map<string, string>();
+
+function getRank(key: string): string {
+  const rank = rankCache.get(key) ?? derivedUuid(key, ORDER_NAMESPACE);
+  rankCache.set(key, rank);
+  return rank;
+}
+
+/** The name at `index`, modulo their count, in a shuffle that is seeded by `coupleId`. */
+function pickShuffledName<Name extends string>(
+  names: Name[],
+  coupleId: string,
+  index: number,
+): Name {
   const shuffled = names
-    .map((name) => ({ name, rank: derivedUuid(`${coupleId}/${name}`, ORDER_NAMESPACE) }))
+    .map((name) => ({ name, rank: getRank(`${coupleId}/${name}`) }))
     .sort((a, b) => compareText(a.rank, b.rank))
     .map(({ name }) => name);
-  return shuffled[turn % names.length] as Name;
+  return shuffled[index % names.length] as Name;
 }
 
 /**
@@ -40,7 +53,7 @@ function inTurn<Name extends string>(names: Name[], coupleId: string, turn: numb
  */
 export function questionFor(coupleId: string, date: Day): Question {
   const day = daysBetween(FIRST_DAY, date);
-  const category = inTurn(CATEGORIES, coupleId, day);
+  const category = pickShuffledName(CATEGORIES, coupleId, day);
   const lap = Math.floor(day / CATEGORIES.length);
-  return questionById(inTurn(Object.keys(texts[category]), coupleId, lap));
+  return questionById(pickShuffledName(Object.keys(texts[category]), coupleId, lap));
 }

@@ -145,7 +145,10 @@ export class Phone {
   async files() {
     const files = await this.page.evaluate(async () => {
       const { files } = window.phone.services;
-      return Promise.all((await files.names()).map(async (name) => [name, await files.read(name)]));
+      const reads = (await files.names()).map(async (name) => [name, await files.read(name)]);
+      // The app may delete a file between the listing and the read.
+      const results = await Promise.allSettled(reads);
+      return results.filter(({ status }) => status === 'fulfilled').map(({ value }) => value);
     });
     return new Map(files.map(([name, bytes]) => [name, Buffer.from(bytes)]));
   }

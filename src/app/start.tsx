@@ -1,0 +1,9 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import { usePlace } from '@/components/shell/usePlace';
+
+const FIRST_SCREENS = { welcome: '/', offer: '/offer', couple: '/home', single: '/people' };
+
+export default function StartRoute(): ReactNode {
+  return <Redirect href={FIRST_SCREENS[usePlace()]} />;
+}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useApp } from '@/state/hooks';
 import { radius, size, space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
+import { BottomFade } from './BottomFade';
 import { Glass, HAS_GLASS } from './Glass';
 import { Icon, type IconName } from './Icon';
 import { TabButtonsContext, useBottomEdge } from './ScreenFrame';
@@ -24,16 +25,20 @@ interface TabNavigatorProps {
 }
 
 export function TabNavigator({ tabs, buttons }: TabNavigatorProps): ReactNode {
+  const fadeHeight = useBottomEdge() + size.tabBar;
   return (
     <TabButtonsContext value={buttons}>
       <Tabs
         screenOptions={{ headerShown: false }}
         tabBar={({ state, navigation }) => (
-          <TabBar
-            tabs={tabs}
-            current={state.routes[state.index]?.name}
-            onSelect={(name) => navigation.navigate(name)}
-          />
+          <>
+            <BottomFade height={fadeHeight} />
+            <TabBar
+              tabs={tabs}
+              current={state.routes[state.index]?.name}
+              onSelect={(name) => navigation.navigate(name)}
+            />
+          </>
         )}
       >
         {tabs.map(({ name }) => (

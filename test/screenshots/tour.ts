@@ -19,7 +19,7 @@ export function runTours(title, look, atStop) {
         cloud,
         open: (options) => openPhone({ ...options, ...look }),
         async stop(phone, name) {
-          await settled(phone.page);
+          await waitForStableScreen(phone.page);
           await test.step(name, () => atStop(phone, `${feature}-${name}`));
         },
       });
@@ -27,7 +27,7 @@ export function runTours(title, look, atStop) {
   }
 }
 
-async function settled(page) {
+export async function waitForStableScreen(page) {
   await page.evaluate(
     () =>
       new Promise((resolve) => {

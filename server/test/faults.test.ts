@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { mkdir, writeFile } from 'node:fs/promises';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import type { Change } from '@/domain/sync/protocol';
 import type { RawClient } from '../../dev/stack/client';
@@ -181,6 +182,13 @@ describe('after a restore, a starting instance reapplies', () => {
     expect(await partner.pull()).toMatchObject({ records: [], couples: [] });
     expect((await owner.pull()).couples).toMatchObject([{ id: coupleId, linkState: 'unlinked' }]);
   });
+});
+
+test('an instance starts despite an unrelated file among the revocation markers', async () => {
+  const directory = `${server.stack.settings.MEDIA_DIR}/revocations/devices`;
+  await mkdir(directory, { recursive: true });
+  await writeFile(`${directory}/Thumbs.db`, '');
+  await expect(server.addInstance()).resolves.toBeDefined();
 });
 
 test("a cursor from before PostgreSQL's clean restart holds, and one from before a crash does not", async () => {

@@ -1,10 +1,12 @@
 // Sign-outs, account deletions and journal removals are also recorded as empty files in MEDIA_DIR,
 // where a database restore does not undo them. See reapplyRevocations.ts.
+import { uuid } from '@/domain/records/fields';
 import type { Resources } from './resources';
 
 /** The id of a `memberships` entry is `<userId>.<journalKey>`. The other kinds use the row's id. */
 type RevocationKind = 'devices' | 'accounts' | 'memberships';
 
+const isUuid = (text: string): boolean => uuid.safeParse(text).success;
 const getDirectory = (kind: RevocationKind): string => `revocations/${kind}`;
 
 /** Call it after the commit. The revocation is in force by then, so a write error is only logged. */
@@ -25,6 +27,6 @@ export async function listRevokedIds(
   kind: RevocationKind,
 ): Promise<string[]> {
   const fileNames = await media.listFiles(getDirectory(kind));
-  // rsync, NFS and file managers leave dotfiles of their own.
-  return fileNames.filter((fileName) => !fileName.startsWith('.'));
+  // rsync, NFS and file managers add files of their own, whose names would fail the cast to uuid.
+  return fileNames.filter((fileName) => fileName.split('.').every(isUuid));
 }

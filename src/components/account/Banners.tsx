@@ -12,7 +12,8 @@ import { useOverlays } from '@/ui/Overlays';
 import { useOwnJournalQuestion } from '../journals/useBringIn';
 import { openExport, openSignIn, START_NEW_JOURNAL } from './places';
 import { useAccount } from './useAccount';
-import { useHeldInvite, useReturnToSignIn } from './useDetours';
+import { useHeldInvite } from './useHeldInvite';
+import { useReturnToSignIn } from './useReturnToSignIn';
 import { PHASE_LOOKS, SIGN_IN_MESSAGE } from './words';
 
 type Banner = ComponentProps<typeof Notice>;

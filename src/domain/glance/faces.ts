@@ -97,7 +97,7 @@ export function widgetFace(
   moment: number,
 ): WidgetFace {
   const content = (snapshot && CONTENT[name](snapshot, moment)) ?? EMPTY[name];
-  return { label: WIDGETS[name].label, headline: '', aside: [], path: '/', ...content };
+  return { label: WIDGETS[name].label, headline: '', aside: [], path: '/start', ...content };
 }
 
 export function spokenFace({ label, headline, title, detail }: WidgetFace): string {

@@ -4,6 +4,7 @@ import { createHttpBackend } from '@/services/backend/httpBackend';
 import type { Services } from '@/services/services';
 import { version } from '../../package.json';
 import { createSandboxStore } from '../sandboxStore';
+import './animationDriver';
 import { calendar } from './calendar';
 import { camera } from './camera';
 import { controls } from './controls';

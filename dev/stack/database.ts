@@ -4,7 +4,7 @@ import { Client, escapeIdentifier } from 'pg';
 export const DATABASE_URL =
   process.env.DATABASE_URL ?? 'postgres://postgres@localhost:5432/fondays_dev';
 
-export interface ThrowawayDatabase {
+interface ThrowawayDatabase {
   url: string;
   drop(): Promise<void>;
 }

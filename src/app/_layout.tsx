@@ -4,7 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Banners } from '@/components/account/Banners';
 import { GlanceLinks } from '@/components/glance/GlanceLinks';
 import { LockGate } from '@/components/lock/LockGate';
-import { usePlace } from '@/components/shell/usePlace';
+import { useAppSection } from '@/components/shell/useAppSection';
 import { useHasOpenJournal } from '@/state/journalHooks';
 import { useTheme } from '@/theme/useTheme';
 import { STACK_OPTIONS } from '@/ui/navigation';
@@ -20,7 +20,7 @@ const seeThrough = (theme: typeof DefaultTheme) => ({
 const NAVIGATION_THEMES = { light: seeThrough(DefaultTheme), dark: seeThrough(DarkTheme) };
 
 export default function RootLayout(): ReactNode {
-  const place = usePlace();
+  const section = useAppSection();
   const hasOpenJournal = useHasOpenJournal();
   return (
     <ThemeProvider value={NAVIGATION_THEMES[useTheme().scheme]}>
@@ -32,19 +32,19 @@ export default function RootLayout(): ReactNode {
           <SafeAreaProvider>
             <Stack screenOptions={STACK_OPTIONS}>
               {/* The first screen whose guard passes is the initial route, so a launch needs no redirect. */}
-              <Stack.Protected guard={place === 'welcome'}>
+              <Stack.Protected guard={section === 'welcome'}>
                 <Stack.Screen name="index" />
               </Stack.Protected>
-              <Stack.Protected guard={place === 'offer'}>
+              <Stack.Protected guard={section === 'offer'}>
                 <Stack.Screen name="offer" />
               </Stack.Protected>
-              <Stack.Protected guard={place === 'couple'}>
+              <Stack.Protected guard={section === 'couple'}>
                 <Stack.Screen name="(couple)" />
               </Stack.Protected>
-              <Stack.Protected guard={place === 'single'}>
+              <Stack.Protected guard={section === 'single'}>
                 <Stack.Screen name="(single)" />
               </Stack.Protected>
-              <Stack.Protected guard={place === 'couple' || place === 'single'}>
+              <Stack.Protected guard={section === 'couple' || section === 'single'}>
                 <Stack.Screen name="(shared)" />
               </Stack.Protected>
               <Stack.Protected guard={!hasOpenJournal}>

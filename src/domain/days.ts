@@ -52,6 +52,11 @@ export function yearOf(day: Day): number {
   return Number(day.slice(0, 4));
 }
 
+/** Months since January of the year 0, for a `YYYY-MM` month or a day. */
+export function getMonthIndex(monthOrDay: string): number {
+  return yearOf(monthOrDay) * 12 + Number(monthOrDay.slice(5, 7)) - 1;
+}
+
 /** The start day counts as day 1, also for a partner whose zone has not reached it yet. */
 export function daysTogether(startDate: Day, today: Day): number {
   return Math.max(1, daysBetween(startDate, today) + 1);

@@ -9,3 +9,7 @@ export function shortenName(name: string): string {
   const prefix = characters.slice(0, MAX_SHORT_NAME_LENGTH - 1).join('');
   return `${prefix.trimEnd()}…`;
 }
+
+export function formatCoupleNames(names: readonly [string, string]): string {
+  return names.join(' & ');
+}

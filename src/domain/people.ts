@@ -4,6 +4,9 @@ import { compareText, fold } from './text';
 
 type Person = Entry<'person'>;
 
+/** Shown for a date or plan whose person was deleted. */
+export const UNKNOWN_PERSON = 'Unknown person';
+
 const STATUS_ORDER = ['seeing', 'paused', 'ended'] as const;
 
 /** The day of each person's latest date, by person id. */

@@ -49,13 +49,13 @@ export function splitBucketList<Item extends { data: DataOf<'bucketItem'> }>(
   return lists;
 }
 
-export interface WallTime {
+interface WallTime {
   date: Day;
   time: TimeOfDay;
 }
 
 /** A saved start, with the date and time that it was shown as. */
-export type ShownStart = WallTime & { startsAt: Instant };
+type ShownStart = WallTime & { startsAt: Instant };
 
 export function shownStart(startsAt: Instant): ShownStart {
   return { date: localDay(startsAt), time: localTime(startsAt), startsAt };

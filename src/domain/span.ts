@@ -1,14 +1,12 @@
-import { daysBetween, plusMonths, yearOf, type Day } from './days';
+import { daysBetween, getMonthIndex, plusMonths, type Day } from './days';
 import { counted } from './text';
-
-const monthNumber = (day: Day): number => yearOf(day) * 12 + Number(day.slice(5, 7));
 
 /**
  * The time since the start, which reads as whole years on each anniversary. Empty in the first
  * month, where the day count says it all.
  */
 export function spanInWords(startDate: Day, today: Day): string {
-  let months = monthNumber(today) - monthNumber(startDate);
+  let months = getMonthIndex(today) - getMonthIndex(startDate);
   if (plusMonths(startDate, months) > today) months--;
   if (months < 1) return '';
   const parts = {

@@ -9,9 +9,17 @@ export function formatCount(count: number): string {
   return countFormat.format(count);
 }
 
+export function pluralise(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
 /** "1 day", "1,200 days", "2 memories". */
-export function counted(count: number, one: string, many = `${one}s`): string {
-  return `${formatCount(count)} ${count === 1 ? one : many}`;
+export function counted(count: number, singular: string, plural?: string): string {
+  return `${formatCount(count)} ${pluralise(count, singular, plural)}`;
+}
+
+export function formatEntryCount(count: number): string {
+  return counted(count, 'entry', 'entries');
 }
 
 // Letters whose accent Unicode does not split off, and the quotes that phone keyboards curl.

@@ -10,7 +10,7 @@ import type { Cryptography, OwnerCheck, ScreenGuard } from './device/security';
 import type { FileStorage, KeyValueStorage, SecretStorage } from './device/storage';
 import type { System } from './device/system';
 
-export interface BuildSettings {
+interface BuildSettings {
   version: string;
   termsUrl: string | undefined;
   privacyUrl: string | undefined;

@@ -5,7 +5,7 @@ import type { Entry } from '@/domain/records/record';
 import { useApp, useSetting } from './hooks';
 import { useEntry } from './recordHooks';
 
-export interface ShownJournal extends CoupleJournal {
+interface ShownJournal extends CoupleJournal {
   couple: Entry<'couple'>;
   /** A past journal: its screens offer nothing that adds, edits or deletes. */
   readOnly: boolean;

@@ -17,7 +17,7 @@ interface EventLink {
 type EventLinks = Record<string, EventLink | undefined>;
 
 /** `behind`: the plan changed at a time when the calendar could not be written. */
-export type CalendarStanding = 'absent' | 'current' | 'behind';
+type CalendarStanding = 'absent' | 'current' | 'behind';
 
 export interface PlanCalendar {
   links: Watched<EventLinks>;

@@ -3,13 +3,13 @@ import { DAY_MS, toInstant, type Instant } from '@/domain/days';
 import { isKind, rulesOf, type DataOf, type Kind } from '@/domain/records/kinds';
 import {
   DAYS_KEPT_AFTER_DELETION,
+  getRecordKey,
   isDueForRemoval,
   photoIdsOf,
   type RecordRef,
   type Revision,
 } from '@/domain/records/record';
 import { compareText } from '@/domain/text';
-import { keyOf } from '@/services/sync/outbox';
 import type { Core } from './core';
 
 export interface DeletedItem {
@@ -76,12 +76,12 @@ export async function removeForGood(core: Core, refs: readonly RecordRef[]): Pro
   const { records, edits, photoLibrary } = core;
   // One that was brought back on another phone while the list was open is no longer meant.
   const deleted = (await records.all()).filter(({ deletedAt }) => deletedAt !== null);
-  const asked = new Set(refs.map(keyOf));
-  const chosen = new Set(deleted.map(keyOf).filter((key) => asked.has(key)));
+  const asked = new Set(refs.map(getRecordKey));
+  const chosen = new Set(deleted.map(getRecordKey).filter((key) => asked.has(key)));
   const going = deleted.filter((record) => {
     const replaced = replacedIn(record);
     const original = replaced && { ...record, kind: replaced.kind, id: replaced.recordId };
-    return chosen.has(keyOf(record)) || (original && chosen.has(keyOf(original)));
+    return chosen.has(getRecordKey(record)) || (original && chosen.has(getRecordKey(original)));
   });
   await edits.revise(going, (current) =>
     current?.deletedAt ? { data: null, deletedAt: current.deletedAt } : undefined,

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { space, type Pastel } from '@/theme/tokens';
 import { Button, type Action } from './Button';
+import { CenteredMessage } from './CenteredMessage';
 import type { IconName } from './Icon';
 import { Illustration } from './Illustration';
 import { Column } from './layout';
-import { Text } from './Text';
 
 export interface EmptyStateProps {
   icon: IconName;
@@ -21,12 +21,7 @@ export function EmptyState({ icon, tone, title, message, action }: EmptyStatePro
     <Column gap="xl" align="center" style={styles.empty}>
       <Illustration icon={icon} tone={tone} />
       <Column gap="sm" style={styles.words}>
-        <Text role="heading" aria-level={2} variant="figure" centered>
-          {title}
-        </Text>
-        <Text soft centered>
-          {message}
-        </Text>
+        <CenteredMessage title={title} message={message} />
       </Column>
       {action && <Button {...action} />}
     </Column>

@@ -1,21 +1,18 @@
 import type { ReactNode } from 'react';
+import type { Figure } from '@/domain/stats/figures';
 import { space } from '@/theme/tokens';
 import { themedStyles } from '@/theme/useTheme';
 import { Column, Row } from './layout';
 import { Text } from './Text';
 
 /** A few numbers side by side, each over its label. */
-export function Figures({
-  items,
-}: {
-  items: readonly { value: number | string; label: string }[];
-}): ReactNode {
+export function Figures({ items }: { items: readonly Figure[] }): ReactNode {
   const styles = useStyles();
   return (
     <Row align="stretch">
       {items.map(({ value, label }, index) => (
         <Column key={label} accessible fill gap="none" style={index > 0 && styles.ruled}>
-          <Text variant="figure">{value.toLocaleString('en')}</Text>
+          <Text variant="figure">{value}</Text>
           <Text variant="caption" soft>
             {label}
           </Text>

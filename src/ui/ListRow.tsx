@@ -61,10 +61,9 @@ export function ListRow({
 interface ToggleRowProps extends Omit<RowContent, 'trailing'> {
   value: boolean;
   onChange(value: boolean): unknown;
-  disabled?: boolean;
 }
 
-export function ToggleRow({ value, onChange, disabled, ...content }: ToggleRowProps): ReactNode {
+export function ToggleRow({ value, onChange, ...content }: ToggleRowProps): ReactNode {
   const styles = useStyles();
   const toggle = (
     <View style={[styles.track, value && styles.trackOn]}>
@@ -77,7 +76,6 @@ export function ToggleRow({ value, onChange, disabled, ...content }: ToggleRowPr
       aria-label={content.title}
       aria-checked={value}
       accessibilityHint={content.detail}
-      disabled={disabled}
       onPress={() => onChange(!value)}
       style={styles.row}
     >

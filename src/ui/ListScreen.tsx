@@ -29,15 +29,10 @@ const GUTTER = space.md / 2;
 // FlashList computes a layout for every item in `data`, so it gets the rest only once the user scrolls.
 const FIRST_PAGE_LENGTH = 120;
 
-/** A section of a list's items, or nothing if it would be empty. */
-export function titled<Item>(title: string, items: readonly Item[]): (Item | string)[] {
-  return items.length > 0 ? [title, ...items] : [];
-}
-
 /** A screen whose list mounts only what is in view. */
 export function ListScreen<Item extends { id: string }>(props: ListScreenProps<Item>): ReactNode {
   const { items, renderItem, columns = 1, view = '', loading, empty, lead, ...frame } = props;
-  const trouble = loading && loading.status !== 'ready' && <LoadState {...loading} />;
+  const loadState = loading && loading.status !== 'ready' && <LoadState {...loading} />;
   const list = useRef<FlashListRef<Item | string>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [view]);
   const firstPage = useMemo(() => items.slice(0, FIRST_PAGE_LENGTH), [items]);
@@ -47,10 +42,10 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
   if (items.length === 0) {
     // The root component is the same as below, so that an input in the toolbar stays mounted.
     return (
-      <ScreenFrame {...frame} action={trouble ? frame.action : undefined}>
+      <ScreenFrame {...frame} action={loadState ? frame.action : undefined}>
         {(scroll) => (
-          <ScreenBody scroll={scroll} centered={!trouble}>
-            {trouble || <EmptyState action={frame.action} {...empty} />}
+          <ScreenBody scroll={scroll} centered={!loadState}>
+            {loadState || <EmptyState action={frame.action} {...empty} />}
           </ScreenBody>
         )}
       </ScreenFrame>
@@ -75,9 +70,9 @@ export function ListScreen<Item extends { id: string }>(props: ListScreenProps<I
             layout.span = typeof item === 'string' ? columns : 1;
           }}
           ListHeaderComponent={
-            trouble || lead ? (
+            loadState || lead ? (
               <Column style={styles.cell}>
-                {trouble}
+                {loadState}
                 {lead}
               </Column>
             ) : null

@@ -3,7 +3,7 @@ import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } fro
 import { typeScale, type Tone } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typeScale;
   /** Secondary text. */
   soft?: boolean;

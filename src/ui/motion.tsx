@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, Animated, Easing, Platform, type ViewProps } from 'react-native';
+import { AccessibilityInfo, Animated, Easing, type ViewProps } from 'react-native';
 
 /** Runs from 0 to 1 once, on mount. With reduced motion it jumps to the end. */
 export function useEntrance(duration: number, delay = 0): Animated.Value {
@@ -12,7 +12,7 @@ export function useEntrance(duration: number, delay = 0): Animated.Value {
         duration,
         delay,
         easing: Easing.out(Easing.cubic),
-        useNativeDriver: Platform.OS !== 'web',
+        useNativeDriver: true,
       }).start();
     });
   }, [progress, duration, delay]);

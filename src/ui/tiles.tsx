@@ -66,23 +66,9 @@ export function Avatar({ name, tone, photoId, size = 'medium' }: AvatarProps): R
   );
 }
 
-export function AvatarPair({ people }: { people: readonly AvatarProps[] }): ReactNode {
-  return (
-    <View style={styles.together}>
-      {people.map((person, index) => (
-        <View key={index} style={index > 0 && styles.overlapping}>
-          <Avatar {...person} size="small" />
-        </View>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center', borderRadius: radius.tile },
   icon: { width: 40, height: 40 },
   day: { minWidth: 48, minHeight: 50, padding: space.xs },
-  together: { flexDirection: 'row' },
-  overlapping: { marginLeft: -6 },
   dayNumber: { marginTop: -3 },
 });

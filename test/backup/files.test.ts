@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { Uint8ArrayReader, Uint8ArrayWriter, ZipWriter } from '@zip.js/zip.js/index-native.js';
 import { strToU8, unzipSync, Zip, ZipDeflate, zipSync } from 'fflate';
 import { beforeAll, expect, test } from 'vitest';
-import { MEGABYTE } from '@/domain/backup/format';
+import { MEGABYTE } from '@/domain/units';
 import { memoryServer } from '../backend/memoryBackend';
 import { launchPhone, newPhone } from '../backend/phones';
 import { fakeJpeg } from '../support/memoryDevice';

@@ -1,7 +1,7 @@
 // Checks the server's invariants in every reply, including replies that the network then drops.
 import assert from 'node:assert/strict';
 import { MINUTE_MS } from '@/domain/days';
-import { keyOf } from '@/services/sync/outbox';
+import { getRecordKey } from '@/domain/records/record';
 
 /** Matches the answer texts of users.ts. */
 const ANSWER_PATTERN = /(owner|partner) on ([\d-]+) \(\d+\)/g;
@@ -45,7 +45,7 @@ export function createReplyMonitor(journalId) {
 
   function checkStamps({ records, serverTime }) {
     for (const record of records) {
-      const key = keyOf(record);
+      const key = getRecordKey(record);
       if (Date.parse(record.updatedAt) > Date.parse(serverTime) + MAX_STAMP_LEAD_MS) {
         violations.push(`${key} has the future updatedAt ${record.updatedAt}`);
       }
@@ -58,7 +58,8 @@ export function createReplyMonitor(journalId) {
     }
   }
 
-  const getAppliedChangeIds = (change) => history.appliedChangeIdsByKey.get(keyOf(change)) ?? [];
+  const getAppliedChangeIds = (change) =>
+    history.appliedChangeIdsByKey.get(getRecordKey(change)) ?? [];
 
   const wasAppliedRecently = (change) =>
     getAppliedChangeIds(change).slice(-CHECKED_REPEAT_DEPTH).includes(change.changeId);
@@ -68,9 +69,9 @@ export function createReplyMonitor(journalId) {
       const { status } = results[index];
       if (status === 'applied') {
         const changeIds = new Set([...getAppliedChangeIds(change), change.changeId]);
-        history.appliedChangeIdsByKey.set(keyOf(change), [...changeIds]);
+        history.appliedChangeIdsByKey.set(getRecordKey(change), [...changeIds]);
       } else if (repeatedChanges.includes(change) && wasAppliedRecently(change)) {
-        violations.push(`A repeat of an applied change to ${keyOf(change)} was ${status}`);
+        violations.push(`A repeat of an applied change to ${getRecordKey(change)} was ${status}`);
       }
     });
   }

@@ -2,7 +2,7 @@
 // id in it is unique, and is called a trace here.
 import assert from 'node:assert/strict';
 import { PHOTO_SIZES } from '@/domain/photos';
-import { keyOf } from '@/services/sync/outbox';
+import { getRecordKey } from '@/domain/records/record';
 import { fakeJpeg } from '../support/memoryDevice';
 
 function tracesIn(data) {
@@ -30,10 +30,10 @@ export function newWitness(phones) {
     const here = recordsOnDisk(phone);
     const isOwn = (record) =>
       !phone.app.edits.canEdit(record.journalId) && (record.pending || record.refusal);
-    const own = new Set(here.filter(isOwn).map(keyOf));
+    const own = new Set(here.filter(isOwn).map(getRecordKey));
     const shared = (records) =>
       Object.fromEntries(
-        records.filter((r) => !own.has(keyOf(r))).map((r) => [keyOf(r), essence(r)]),
+        records.filter((r) => !own.has(getRecordKey(r))).map((r) => [getRecordKey(r), essence(r)]),
       );
     assert.deepEqual(shared(here), shared(onServer));
     assert.deepEqual(
@@ -61,8 +61,8 @@ export function newWitness(phones) {
 
     /** What a user edits away or deletes while it is on their screen, they give up knowingly. */
     noteWrite(phone, record) {
-      const before = shown.get(phone).get(keyOf(record));
-      shown.get(phone).set(keyOf(record), record);
+      const before = shown.get(phone).get(getRecordKey(record));
+      shown.get(phone).set(getRecordKey(record), record);
       // A record lists one refusal. The user was told of the one that a later refusal displaces.
       if (
         record.refusal &&
@@ -78,9 +78,9 @@ export function newWitness(phones) {
 
     /** Nobody can send again what only the lost database held. */
     async noteRestore() {
-      const pulled = new Set(phones.flatMap(recordsOnDisk).map(keyOf));
+      const pulled = new Set(phones.flatMap(recordsOnDisk).map(getRecordKey));
       for (const record of (await Promise.all(phones.map((phone) => phone.onServer()))).flat()) {
-        if (record.kind !== 'replaced' || pulled.has(keyOf(record))) continue;
+        if (record.kind !== 'replaced' || pulled.has(getRecordKey(record))) continue;
         tracesOf(record).forEach((trace) => givenUp.add(trace));
       }
       const surviving = phones.map(tracesOn);

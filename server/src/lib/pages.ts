@@ -4,10 +4,10 @@ import { PROFILE_ID } from '@/domain/records/kinds';
 import type { SyncedRecord } from '@/domain/records/record';
 import { LIMITS } from '@/domain/sync/protocol';
 import { asSeenBy, roundIds } from '@/domain/sync/secrecy';
+import { MEGABYTE } from '@/domain/units';
 import type { Cursor, Position } from './cursor';
 import { only, type Sql } from './database';
 import type { Holding } from './journals';
-import { MEGABYTE } from './refusal';
 
 /** Cuts a page short when its records are unusually long. */
 const BYTES_PER_JOURNAL = 4 * MEGABYTE;

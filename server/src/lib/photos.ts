@@ -2,11 +2,12 @@ import type { Readable } from 'node:stream';
 import { PERSONAL } from '@/domain/journals';
 import { hasSignature, JPEG_SIGNATURE, SEALED_SIGNATURE } from '@/domain/photos';
 import { LIMITS, type MediaRef, type UploadQuery } from '@/domain/sync/protocol';
+import { MEGABYTE } from '@/domain/units';
 import type { Sql } from './database';
 import { changeHolding, HELD, heldAmong, holdingsOf, type Holding } from './journals';
 import { photoPath } from './mediaFolder';
 import { recordPhotoFiles } from './photoRecords';
-import { MEGABYTE, Refusal, tooLarge } from './refusal';
+import { Refusal, tooLarge } from './refusal';
 import type { Resources } from './resources';
 
 interface FileFacts {

@@ -6,6 +6,7 @@ import { checkChange, refused } from '@/domain/sync/checkChange';
 import { getRowKey, mergeChanges, rowsNeededFor, type JournalRow } from '@/domain/sync/merge';
 import { LIMITS, type Change, type ChangeResult } from '@/domain/sync/protocol';
 import { JOURNAL_NOT_HELD } from '@/domain/sync/standing';
+import { MEGABYTE } from '@/domain/units';
 import type { Sql } from './database';
 import type { Caller } from './devices';
 import {
@@ -18,7 +19,6 @@ import {
 } from './journals';
 import { discardUnusedPhotos } from './photoRemoval';
 import { parsed, readExcerpt, storeRows, versionBase, type Excerpt, type Stored } from './records';
-import { MEGABYTE } from './refusal';
 import type { Resources } from './resources';
 
 interface Plan {

@@ -1,5 +1,6 @@
 import { API_ERRORS, type ApiErrorCode } from '@/domain/sync/errors';
 import { counted } from '@/domain/text';
+import { MEGABYTE } from '@/domain/units';
 
 /** Thrown to answer a request with one of the API's errors. */
 export class Refusal extends Error {
@@ -16,8 +17,6 @@ export class Refusal extends Error {
     this.retryAfterSeconds = details.retryAfterSeconds;
   }
 }
-
-export const MEGABYTE = 1024 * 1024;
 
 export function tooLarge(what: string, limitBytes: number): Refusal {
   const limit = limitBytes < MEGABYTE ? `${limitBytes / 1024} KB` : `${limitBytes / MEGABYTE} MB`;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Device } from '@/domain/sync/protocol';
 import { useApp } from '@/state/hooks';
+import { useQuery } from '@/state/queryHooks';
 import { IconButton } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
@@ -12,9 +13,8 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { Text } from '@/ui/Text';
 import { useAttempt } from '@/ui/useAttempt';
-import { openSignIn } from './places';
+import { openSignIn } from '../shell/navigationActions';
 import { useAccount } from './useAccount';
-import { useFetched } from './useFetched';
 import { SIGN_IN_MESSAGE, useMomentInWords } from './words';
 
 export function Devices(): ReactNode {
@@ -41,7 +41,7 @@ function DeviceList(): ReactNode {
   const { ask, toast } = useOverlays();
   const { run, busy } = useAttempt();
   const inWords = useMomentInWords();
-  const { value: devices, failure, refresh } = useFetched(account.devices);
+  const { value: devices, failure, refresh } = useQuery(account.devices);
   if (failure) {
     return <Notice tone="danger" message={failure} action={{ label: 'Retry', onPress: refresh }} />;
   }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { isKind } from '@/domain/records/kinds';
+import { getRecordKey } from '@/domain/records/record';
 import { counted } from '@/domain/text';
-import { keyOf } from '@/services/sync/outbox';
 import type { RefusedChange } from '@/state/account/status';
 import { useApp } from '@/state/hooks';
 import { Button } from '@/ui/Button';
@@ -50,7 +50,7 @@ export function Refusals(): ReactNode {
         const { ref, data, reason, canRetry } = change;
         const retry = () => run(() => account.retryRefused([ref]));
         return (
-          <Card key={keyOf(ref)} padding="lg">
+          <Card key={getRecordKey(ref)} padding="lg">
             {isKind(ref.kind) && <RecordExcerpt kind={ref.kind} data={data} inFull />}
             <Notice tone="cream" message={reason} />
             <Row justify="flex-end" wrap gap="sm">

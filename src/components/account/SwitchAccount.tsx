@@ -9,8 +9,8 @@ import { Notice } from '@/ui/Notice';
 import { useOverlays } from '@/ui/Overlays';
 import { Screen } from '@/ui/Screen';
 import { useAttempt } from '@/ui/useAttempt';
-import { usePlace } from '../shell/usePlace';
-import { openExport } from './places';
+import { openExport } from '../shell/navigationActions';
+import { useAppSection } from '../shell/useAppSection';
 import { unsyncedInWords } from './words';
 
 /** Gives a function that erases this device for another account, whose app opens at its start. */
@@ -28,7 +28,7 @@ export function SwitchAccount({ email, other }: { email: string; other: OtherAcc
   const { run } = useAttempt();
   const navigation = useNavigation();
   const switchAccount = useSwitchAccount();
-  const canExport = usePlace() !== 'welcome';
+  const canExport = useAppSection() !== 'welcome';
   const isConfirmed = useRef(false);
   const unsynced = unsyncedInWords(other.unsynced);
 

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { createCountFigure } from '@/domain/stats/figures';
 import { useApp } from '@/state/hooks';
+import { useQuery } from '@/state/queryHooks';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/Card';
 import { Figures } from '@/ui/Figures';
@@ -10,7 +12,6 @@ import { Text } from '@/ui/Text';
 import { IconTile } from '@/ui/tiles';
 import { useAttempt } from '@/ui/useAttempt';
 import { useAccount } from './useAccount';
-import { useFetched } from './useFetched';
 import { unsyncedInWords, useMomentInWords, useSyncLook } from './words';
 
 export function SyncSummary(): ReactNode {
@@ -44,18 +45,16 @@ function Traffic(): ReactNode {
   const waiting = useAccount('waiting');
   const problem = useAccount('problem');
   const { toUpload, toDownload } = useAccount('photos');
-  const figure = (value: number, noun: string, state: string) => ({
-    value,
-    label: `${value === 1 ? noun : `${noun}s`}\n${state}`,
-  });
+  const createFigure = (count: number, noun: string, state: string) =>
+    createCountFigure(count, `${noun}\n${state}`, `${noun}s\n${state}`);
   return (
     <>
       {waiting + toUpload + toDownload > 0 && (
         <Figures
           items={[
-            figure(waiting, 'change', 'waiting'),
-            figure(toUpload, 'photo', 'to send'),
-            figure(toDownload, 'photo', 'to fetch'),
+            createFigure(waiting, 'change', 'waiting'),
+            createFigure(toUpload, 'photo', 'to send'),
+            createFigure(toDownload, 'photo', 'to fetch'),
           ]}
         />
       )}
@@ -81,7 +80,7 @@ function PhotoProgress({ left }: { left: number }): ReactNode {
 
 /** What has piled up while sync isn't running. */
 function Backlog(): ReactNode {
-  const { value } = useFetched(useApp().account.countUnsynced);
+  const { value } = useQuery(useApp().account.countUnsynced);
   const unsynced = value && unsyncedInWords(value);
   return unsynced ? <Notice tone="cream" message={`${unsynced} waiting on this phone`} /> : null;
 }

@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { ListRow } from '@/ui/ListRow';
 import { useLink } from '../partner/useLink';
-import { openPartnerLink } from './places';
+import { openPartnerLink } from '../shell/navigationActions';
 import { useSyncLook } from './words';
 
 export function SyncRow(): ReactNode {

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import type { AccountStatus } from '@/state/account/status';
 import { useApp } from '@/state/hooks';
 import { useAttempt } from '@/ui/useAttempt';
-import { openSignIn } from './places';
+import { openSignIn } from '../shell/navigationActions';
 
 export function useAccount<Key extends keyof AccountStatus>(key: Key): AccountStatus[Key] {
   return useStore(useApp().account.status, (status) => status[key]);

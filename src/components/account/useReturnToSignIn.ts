@@ -1,6 +1,6 @@
 import { router, usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import { openSignIn } from './places';
+import { openSignIn } from '../shell/navigationActions';
 import { useAccount } from './useAccount';
 
 const EDITOR_PATH = /\/(edit|answer)$/;

@@ -1,10 +1,17 @@
 import type { ReactNode } from 'react';
+import { createCountFigure, type Figure } from '@/domain/stats/figures';
 import { Figures } from '@/ui/Figures';
 import { Divider } from '@/ui/layout';
 
 interface BackupCountsProps {
   entryCount: number | undefined;
   photoCount: number | undefined;
+}
+
+function createFigure(count: number | undefined, singular: string, plural: string): Figure {
+  return count === undefined
+    ? { value: '–', label: plural }
+    : createCountFigure(count, singular, plural);
 }
 
 /** Footer of a backup card. An undefined count renders as a dash. */
@@ -14,8 +21,8 @@ export function BackupCounts({ entryCount, photoCount }: BackupCountsProps): Rea
       <Divider />
       <Figures
         items={[
-          { value: entryCount ?? '–', label: entryCount === 1 ? 'Entry' : 'Entries' },
-          { value: photoCount ?? '–', label: photoCount === 1 ? 'Photo' : 'Photos' },
+          createFigure(entryCount, 'Entry', 'Entries'),
+          createFigure(photoCount, 'Photo', 'Photos'),
         ]}
       />
     </>

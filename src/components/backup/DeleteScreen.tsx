@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { openJournalOf } from '@/domain/journals';
@@ -12,6 +11,7 @@ import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
 import { TextField } from '@/ui/TextField';
 import { useAttempt } from '@/ui/useAttempt';
+import { openExport, openSignIn } from '../shell/navigationActions';
 import { LOCAL_ONLY_MESSAGES, useDeleteAllData } from './useDeleteAllData';
 
 const CONFIRMATION_WORD = 'DELETE';
@@ -35,7 +35,7 @@ export function DeleteScreen(): ReactNode {
         <Notice
           tone="cream"
           message={LOCAL_ONLY_MESSAGES.signedOut}
-          action={{ label: 'Sign in', onPress: () => router.navigate('/sign-in') }}
+          action={{ label: 'Sign in', onPress: openSignIn }}
         />
       )}
       {isSignedIn && !isOnline && (
@@ -74,7 +74,7 @@ export function DeleteScreen(): ReactNode {
             detail="One ZIP to keep."
             icon="download-outline"
             tone="sage"
-            onPress={() => router.navigate('/settings/backup')}
+            onPress={openExport}
           />
           <ListRow
             title="Manage subscription"

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { counted } from '@/domain/text';
 import { exportBackup } from '@/state/backup/export';
@@ -14,6 +13,7 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { useIsShortScreen } from '@/ui/useIsShortScreen';
 import { VAULT_ICON } from '../lock/icons';
+import { openRestore } from '../shell/navigationActions';
 import { BackupCounts } from './BackupCounts';
 import { renderPage } from './page/renderPage';
 import { TaskScreen } from './TaskScreen';
@@ -53,11 +53,7 @@ export function ExportScreen(): ReactNode {
     <>
       {task.failure && <Notice tone="danger" message={task.failure} />}
       <Button label="Export" icon="share-outline" onPress={runExport} />
-      <Button
-        label="Restore from a backup"
-        variant="quiet"
-        onPress={() => router.navigate('/restore')}
-      />
+      <Button label="Restore from a backup" variant="quiet" onPress={openRestore} />
     </>
   );
   return (

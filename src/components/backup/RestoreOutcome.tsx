@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { counted } from '@/domain/text';
+import { counted, formatEntryCount } from '@/domain/text';
 import { changesNothing, type RestorePlan } from '@/state/backup/restorePlan';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -11,7 +11,7 @@ import { Screen } from '@/ui/Screen';
 function describeCounts({ entryCount, photoCount, vault }: RestorePlan): string {
   const totalPhotoCount = photoCount + vault.length;
   const parts = [
-    entryCount > 0 && counted(entryCount, 'entry', 'entries'),
+    entryCount > 0 && formatEntryCount(entryCount),
     totalPhotoCount > 0 && counted(totalPhotoCount, 'photo'),
   ].filter(Boolean);
   return parts.length > 0 ? `${parts.join(' and ')} came back.` : 'Your journal is back.';

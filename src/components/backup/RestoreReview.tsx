@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import type { Instant } from '@/domain/days';
 import { nameAt, otherSeat } from '@/domain/journals';
+import { formatCoupleNames } from '@/domain/names';
 import { counted } from '@/domain/text';
 import type { RestoredJournal, RestorePlan } from '@/state/backup/restorePlan';
 import { useApp } from '@/state/hooks';
@@ -27,7 +28,7 @@ function CoupleJournalRow(restored: RestoredJournal): ReactNode {
   const { journal, couple } = restored;
   return (
     <ListRow
-      title={couple?.names.join(' & ') ?? 'Couple journal'}
+      title={couple ? formatCoupleNames(couple.names) : 'Couple journal'}
       detail={describeAudience(restored)}
       icon={journal.closedAt ? 'albums-outline' : 'heart-outline'}
       tone={journal.closedAt ? 'cream' : 'blush'}

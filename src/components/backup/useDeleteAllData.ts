@@ -1,8 +1,8 @@
-import { router } from 'expo-router';
 import { failedWith } from '@/services/backend/backend';
 import { eraseLocalData } from '@/state/backup/eraseLocalData';
 import { useApp } from '@/state/hooks';
 import { useOverlays } from '@/ui/Overlays';
+import { openSignIn } from '../shell/navigationActions';
 
 export const LOCAL_ONLY_MESSAGES = {
   offline: "Fondays can't reach the server, so only this phone can be wiped.",
@@ -23,7 +23,7 @@ export function useDeleteAllData(): () => Promise<void> {
         { value: 'erase', label: 'Wipe this phone', variant: 'danger' },
       ],
     });
-    if (answer === 'signIn') router.navigate('/sign-in');
+    if (answer === 'signIn') openSignIn();
     return answer === 'erase';
   }
 

@@ -5,8 +5,8 @@ import { useApp } from '@/state/hooks';
 import { useEntries } from '@/state/recordHooks';
 import type { EmptyStateProps } from '@/ui/EmptyState';
 import { ListScreen } from '@/ui/ListScreen';
+import { insertMonthTitles } from '@/ui/listSections';
 import { addAction, KIND_LOOKS } from '../records/kindLooks';
-import { withMonths } from '../records/withMonths';
 import { DateRow } from './DateRow';
 
 const NO_DATES: EmptyStateProps = {
@@ -19,7 +19,7 @@ export function DateList(): ReactNode {
   const { formats } = useApp();
   const { entries: dates, ...loading } = useEntries(PERSONAL, 'dateLog');
   const items = useMemo(
-    () => withMonths(dates, ({ data }) => data.date, formats),
+    () => insertMonthTitles(dates, ({ data }) => data.date, formats),
     [dates, formats],
   );
   return (

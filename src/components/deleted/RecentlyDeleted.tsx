@@ -1,15 +1,15 @@
 import { useCallback, useMemo, type ReactNode } from 'react';
-import { DAYS_KEPT_AFTER_DELETION } from '@/domain/records/record';
+import { DAYS_KEPT_AFTER_DELETION, getRecordKey } from '@/domain/records/record';
 import { counted } from '@/domain/text';
-import { keyOf } from '@/services/sync/outbox';
 import { useApp } from '@/state/hooks';
 import { useModeJournal } from '@/state/journalHooks';
+import { useRecordsQuery } from '@/state/queryHooks';
 import { listRecentlyDeleted, removeForGood, type DeletedItem } from '@/state/recentlyDeleted';
 import { IconButton } from '@/ui/Button';
-import { ListScreen, titled } from '@/ui/ListScreen';
+import { ListScreen } from '@/ui/ListScreen';
+import { createSection } from '@/ui/listSections';
 import { useOverlays } from '@/ui/Overlays';
 import { useAttempt } from '@/ui/useAttempt';
-import { useFromRecords } from '../account/useFetched';
 import { useLink } from '../partner/useLink';
 import { DeletedCard } from './DeletedCard';
 
@@ -17,15 +17,15 @@ export function RecentlyDeleted(): ReactNode {
   const app = useApp();
   const { id, readOnly } = useModeJournal();
   const remove = useRemoveForGood(id);
-  const { value, failure, refresh } = useFromRecords(
+  const { value, loading } = useRecordsQuery(
     useCallback(() => listRecentlyDeleted(app, id), [app, id]),
   );
   const items = useMemo(() => {
-    const all = value?.map((item) => ({ ...item, id: keyOf(item.ref) })) ?? [];
+    const all = value?.map((item) => ({ ...item, id: getRecordKey(item.ref) })) ?? [];
     const causedBy = (cause: DeletedItem['cause']) => all.filter((item) => item.cause === cause);
     return [
-      ...titled('Replaced versions', causedBy('replaced')),
-      ...titled('Deleted', causedBy('deleted')),
+      ...createSection('Replaced versions', causedBy('replaced')),
+      ...createSection('Deleted', causedBy('deleted')),
     ];
   }, [value]);
 
@@ -39,7 +39,7 @@ export function RecentlyDeleted(): ReactNode {
           <IconButton label="Remove all" icon="trash-outline" onPress={() => remove(value)} />
         )
       }
-      loading={{ status: failure ? 'failed' : value ? 'ready' : 'loading', retry: refresh }}
+      loading={loading}
       items={items}
       renderItem={(item) => (
         <DeletedCard item={item} onRemove={readOnly ? undefined : () => remove([item])} />

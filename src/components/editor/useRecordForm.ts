@@ -2,7 +2,7 @@ import { useState } from 'react';
 import type * as z from 'zod';
 import { changedFields } from '@/domain/records/changes';
 import { rulesOf, type DataOf, type Kind } from '@/domain/records/kinds';
-import { draftKey } from '@/state/drafts';
+import { getRecordKey } from '@/domain/records/record';
 import { useApp } from '@/state/hooks';
 import { checkValues, useFields, type Fields, type ToInput } from './useFields';
 
@@ -21,7 +21,7 @@ export interface RecordFormOptions<K extends Kind, Values> {
   toInput?: ToInput<Values>;
 }
 
-export interface RecordForm<Values> extends Fields<Values> {
+interface RecordForm<Values> extends Fields<Values> {
   isDirty: boolean;
   /** The editor opened on a draft from earlier. */
   resumed: boolean;
@@ -43,7 +43,7 @@ export function useRecordForm<K extends Kind, Values extends object>(
   onSaved: (id: string, data: DataOf<K>) => unknown,
 ): RecordForm<Values> {
   const { drafts, edits, services } = useApp();
-  const key = draftKey({ journalId, kind, id: id ?? newId ?? draftName });
+  const key = getRecordKey({ journalId, kind, id: id ?? newId ?? draftName });
   const [opened] = useState(() => {
     const draft = drafts.getState()[key];
     return {

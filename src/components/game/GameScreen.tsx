@@ -11,8 +11,8 @@ import { counted } from '@/domain/text';
 import { useApp, useToday } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
 import { useEntries } from '@/state/recordHooks';
-import { ListScreen, titled } from '@/ui/ListScreen';
-import { withMonths } from '../records/withMonths';
+import { ListScreen } from '@/ui/ListScreen';
+import { createSection, insertMonthTitles } from '@/ui/listSections';
 import { RoundCard } from './RoundCard';
 import { RoundRow } from './RoundRow';
 import { Scoreboard } from './Scoreboard';
@@ -47,12 +47,12 @@ export function GameScreen(): ReactNode {
     const past = rounds.filter(({ id }) => (readOnly || id !== today) && !open.includes(id));
     return [
       ...(readOnly ? [] : [TODAY]),
-      ...titled(
+      ...createSection(
         'Still open',
         open.map((id) => ({ id })),
       ),
-      ...titled('So far', marks.length > 0 ? [SCORE] : []),
-      ...withMonths(past, ({ id }) => id, formats),
+      ...createSection('So far', marks.length > 0 ? [SCORE] : []),
+      ...insertMonthTitles(past, ({ id }) => id, formats),
     ];
   }, [journal, rounds, marks, drafted, today, formats]);
 

@@ -1,8 +1,8 @@
 import { useState, type ReactNode } from 'react';
 import { mayAnswer, type Round } from '@/domain/game/round';
 import type { Seat } from '@/domain/journals';
+import { getRecordKey } from '@/domain/records/record';
 import { gameRecordId } from '@/domain/sync/secrecy';
-import { draftKey } from '@/state/drafts';
 import { useApp, useToday } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
 import { EmptyState } from '@/ui/EmptyState';
@@ -30,7 +30,11 @@ function Turns({ round, first }: { round: Round; first: Seat }): ReactNode {
   const today = useToday();
   // A draft is as secret as an answer, so it opens only once its writer says they have the phone.
   const [holder, setHolder] = useState(() => {
-    const key = draftKey({ journalId, kind: 'gameAnswer', id: gameRecordId(round.date, first) });
+    const key = getRecordKey({
+      journalId,
+      kind: 'gameAnswer',
+      id: gameRecordId(round.date, first),
+    });
     return drafts.getState()[key] ? undefined : first;
   });
   const able = readOnly ? [] : round.seatsHere.filter((seat) => mayAnswer(round, seat, today));

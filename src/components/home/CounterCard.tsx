@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { formatCoupleNames } from '@/domain/names';
 import { space } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
 import { Column, Row } from '@/ui/layout';
@@ -36,7 +37,7 @@ export function CounterCard({
         <Row gap="sm">
           <Row fill wrap gap="sm">
             <CoupleAvatars names={names} />
-            <Text variant="strong">{names.join(' & ')}</Text>
+            <Text variant="strong">{formatCoupleNames(names)}</Text>
           </Row>
           {!coverId && coverButton}
         </Row>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { daysTogether, type Day } from '@/domain/days';
 import { spanInWords } from '@/domain/span';
-import { formatCount } from '@/domain/text';
+import { formatCount, pluralise } from '@/domain/text';
 import { useApp, useToday } from '@/state/hooks';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
@@ -21,7 +21,7 @@ export function DayCount({ startDate, endDate }: DayCountProps): ReactNode {
     <Column gap="xxs">
       <Text variant={dayCount < 10_000 ? 'counter' : 'longCounter'}>
         {formatCount(dayCount)}
-        <Text variant="figure">{dayCount === 1 ? ' day' : ' days'}</Text>
+        <Text variant="figure">{` ${pluralise(dayCount, 'day')}`}</Text>
       </Text>
       {span ? <Text variant="strong">{span}</Text> : null}
       <Text variant="caption" soft>

@@ -5,8 +5,8 @@ import { useHasOpenJournal, useJournal } from '@/state/journalHooks';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { Screen } from '@/ui/Screen';
 import { Section } from '@/ui/Section';
-import { ENTER_INVITE, openExport, START_NEW_JOURNAL } from '../account/places';
 import { useEnterMode } from '../onboarding/modes';
+import { ENTER_INVITE, openExport, START_NEW_JOURNAL } from '../shell/navigationActions';
 import { CounterCard } from './CounterCard';
 import { DayCount } from './DayCount';
 

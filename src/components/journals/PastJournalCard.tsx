@@ -1,18 +1,20 @@
 import { useCallback, type ReactNode } from 'react';
 import { localDay } from '@/domain/days';
 import type { CoupleJournal } from '@/domain/journals';
+import { formatCoupleNames } from '@/domain/names';
+import { formatEntryCount } from '@/domain/text';
 import { canBeBroughtIn } from '@/state/bringIn';
 import { useApp } from '@/state/hooks';
 import { useHasOpenJournal } from '@/state/journalHooks';
+import { useRecordsQuery } from '@/state/queryHooks';
 import { useEntry } from '@/state/recordHooks';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { useGoHome } from '@/ui/navigation';
 import { useOverlays } from '@/ui/Overlays';
 import { useAttempt } from '@/ui/useAttempt';
-import { openExport } from '../account/places';
-import { useFromRecords } from '../account/useFetched';
 import { CoupleAvatars } from '../home/CoupleAvatars';
-import { entriesInWords, useBringIn } from './useBringIn';
+import { openExport } from '../shell/navigationActions';
+import { useBringIn } from './useBringIn';
 
 export function PastJournalCard({ journal }: { journal: CoupleJournal }): ReactNode {
   const { id, closedAt } = journal;
@@ -23,7 +25,7 @@ export function PastJournalCard({ journal }: { journal: CoupleJournal }): ReactN
   const bringIn = useBringIn();
   const hasOpenJournal = useHasOpenJournal();
   const couple = useEntry(id, 'couple', id).entry?.data;
-  const { value: count = 0 } = useFromRecords(
+  const { value: count = 0 } = useRecordsQuery(
     useCallback(
       async () => (await records.all(id)).filter((record) => canBeBroughtIn(record, id)).length,
       [records, id],
@@ -64,7 +66,7 @@ export function PastJournalCard({ journal }: { journal: CoupleJournal }): ReactN
     <ListGroup>
       {couple && closedAt && (
         <ListRow
-          title={couple.names.join(' & ')}
+          title={formatCoupleNames(couple.names)}
           detail={`${formats.shortDay(couple.startDate)} to ${formats.shortDay(localDay(closedAt))}`}
           lines={3}
           leading={<CoupleAvatars names={couple.names} />}
@@ -73,7 +75,7 @@ export function PastJournalCard({ journal }: { journal: CoupleJournal }): ReactN
       {couple && (
         <ListRow
           title="Visit"
-          detail={`${entriesInWords(count)}, read-only`}
+          detail={`${formatEntryCount(count)}, read-only`}
           icon="book-outline"
           tone="cream"
           onPress={visit}

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useSetting } from '@/state/hooks';
 import { useHasOpenJournal } from '@/state/journalHooks';
 import { ListScreen } from '@/ui/ListScreen';
-import { START_NEW_JOURNAL } from '../account/places';
+import { START_NEW_JOURNAL } from '../shell/navigationActions';
 import { PastJournalCard } from './PastJournalCard';
 
 export function PastJournals(): ReactNode {

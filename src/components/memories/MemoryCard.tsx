@@ -3,11 +3,10 @@ import { memo, type ReactNode } from 'react';
 import type { Entry } from '@/domain/records/record';
 import { useApp } from '@/state/hooks';
 import { Card } from '@/ui/Card';
-import { Chip } from '@/ui/Chip';
-import { Cover } from '@/ui/Cover';
 import { Column } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { recordRoute } from '../records/kindLooks';
+import { MemoryCover } from './MemoryCover';
 
 export const MemoryCard = memo(function MemoryCard({
   memory,
@@ -15,7 +14,7 @@ export const MemoryCard = memo(function MemoryCard({
   memory: Entry<'memory'>;
 }): ReactNode {
   const { formats } = useApp();
-  const { title, date, note, photoIds } = memory.data;
+  const { title, date } = memory.data;
   return (
     <Card
       fill
@@ -24,11 +23,7 @@ export const MemoryCard = memo(function MemoryCard({
       label={`${title}, ${formats.day(date)}`}
       onPress={() => router.navigate(recordRoute(memory))}
     >
-      <Cover photoId={photoIds[0]} ratio={1} seed={memory.id} icon="heart-outline" words={note}>
-        {photoIds.length > 1 && (
-          <Chip tone="onPhoto" icon="copy-outline" label={`${photoIds.length}`} />
-        )}
-      </Cover>
+      <MemoryCover memory={memory} />
       <Column gap="xxs" padding="md">
         <Text variant="strong" numberOfLines={2}>
           {title}

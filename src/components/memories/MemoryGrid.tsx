@@ -3,8 +3,8 @@ import { counted } from '@/domain/text';
 import { useJournal } from '@/state/journalHooks';
 import { useEntries } from '@/state/recordHooks';
 import { ListScreen } from '@/ui/ListScreen';
+import { insertYearTitles } from '@/ui/listSections';
 import { addAction, KIND_LOOKS } from '../records/kindLooks';
-import { insertYearTitles } from '../records/withMonths';
 import { MemoryCard } from './MemoryCard';
 
 export function MemoryGrid(): ReactNode {

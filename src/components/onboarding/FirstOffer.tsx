@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useApp, useSetting } from '@/state/hooks';
 import { Button } from '@/ui/Button';
 import { useAttempt } from '@/ui/useAttempt';
-import { ENTER_INVITE } from '../account/places';
 import { Paywall } from '../paywall/Paywall';
+import { ENTER_INVITE } from '../shell/navigationActions';
 
 export function FirstOffer(): ReactNode {
   const { settings } = useApp();

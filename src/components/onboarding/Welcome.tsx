@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Button } from '@/ui/Button';
@@ -11,8 +10,8 @@ import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
 import { IconTile } from '@/ui/tiles';
 import { Fetching } from '../account/Fetching';
-import { ENTER_INVITE, openSignIn } from '../account/places';
 import { useAccount } from '../account/useAccount';
+import { ENTER_INVITE, openRestore, openSignIn } from '../shell/navigationActions';
 import { MODE_LOOKS, useEnterMode } from './modes';
 import { ScenicPhotos } from './ScenicPhotos';
 
@@ -56,12 +55,7 @@ export function Welcome(): ReactNode {
         <Button {...ENTER_INVITE} icon="ticket-outline" variant="secondary" />
         <Row justify="center" wrap gap="none">
           <Button label="Sign in" variant="quiet" compact onPress={openSignIn} />
-          <Button
-            label="Restore a backup"
-            variant="quiet"
-            compact
-            onPress={() => router.navigate('/restore')}
-          />
+          <Button label="Restore a backup" variant="quiet" compact onPress={openRestore} />
         </Row>
       </Column>
     </Screen>

@@ -5,6 +5,7 @@ import { inviteCode } from '@/domain/sync/protocol';
 import { failedWith } from '@/services/backend/backend';
 import { useApp } from '@/state/hooks';
 import { Button, type Action } from '@/ui/Button';
+import { CenteredMessage } from '@/ui/CenteredMessage';
 import { EmptyState } from '@/ui/EmptyState';
 import { Column } from '@/ui/layout';
 import { useGoHome } from '@/ui/navigation';
@@ -15,7 +16,7 @@ import { useAttempt } from '@/ui/useAttempt';
 import { useIsShortScreen } from '@/ui/useIsShortScreen';
 import { useAccount } from '../account/useAccount';
 import { ScenicPhotos } from '../onboarding/ScenicPhotos';
-import { usePlace } from '../shell/usePlace';
+import { useAppSection } from '../shell/useAppSection';
 import { LinkButton } from './LinkButton';
 import { useLink } from './useLink';
 
@@ -96,13 +97,10 @@ function Question({ code }: { code: string }): ReactNode {
     <Screen overline="Invite" title={groupedCode(code)} gap="xl" centered footer={footer}>
       {!isShortScreen && <ScenicPhotos scale={1.2} />}
       <Column gap="sm">
-        <Text role="heading" aria-level={2} variant="figure" centered>
-          Join your partner's journal?
-        </Text>
-        <Text soft centered>
-          You'll both see and add to it, and their purchase covers you. Join only if you know who
-          sent this.
-        </Text>
+        <CenteredMessage
+          title="Join your partner's journal?"
+          message="You'll both see and add to it, and their purchase covers you. Join only if you know who sent this."
+        />
       </Column>
       {link && link.linkState !== 'linked' && (
         <Notice
@@ -115,7 +113,7 @@ function Question({ code }: { code: string }): ReactNode {
 }
 
 function DeadEnd(words: { title: string; message: string; action?: Action }): ReactNode {
-  const label = usePlace() === 'welcome' ? 'Back to set-up' : 'Back to my journal';
+  const label = useAppSection() === 'welcome' ? 'Back to set-up' : 'Back to my journal';
   const footer = <Button label={label} variant="secondary" onPress={useGoHome()} />;
   return (
     <Screen title="Invite" centered footer={footer}>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ListGroup, ListRow } from '@/ui/ListRow';
 import { Section } from '@/ui/Section';
-import { openPartnerLink } from '../account/places';
+import { openPartnerLink } from '../shell/navigationActions';
 import { useLink } from './useLink';
 
 export function InvitePrompt(): ReactNode {

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { nameAt, otherSeat } from '@/domain/journals';
 import { seatTone } from '@/theme/tokens';
 import { Card } from '@/ui/Card';
+import { CenteredMessage } from '@/ui/CenteredMessage';
 import { Icon } from '@/ui/Icon';
 import { Column, Row } from '@/ui/layout';
-import { Text } from '@/ui/Text';
 import { Avatar } from '@/ui/tiles';
 import type { Link } from './useLink';
 
@@ -30,12 +30,7 @@ export function TwoOfYouCard({ link, title, message }: TwoOfYouCardProps): React
         />
       </Row>
       <Column gap="xs">
-        <Text role="heading" aria-level={2} variant="figure" centered>
-          {title}
-        </Text>
-        <Text soft centered>
-          {message}
-        </Text>
+        <CenteredMessage title={title} message={message} />
       </Column>
     </Card>
   );

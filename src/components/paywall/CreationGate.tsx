@@ -6,14 +6,13 @@ import { Paywall } from './Paywall';
 
 interface CreationGateProps {
   area: Area;
-  onDismiss?: () => void;
   children: ReactNode;
 }
 
 /** Shows the paywall in place of a screen that creates something. Once open, it stays open. */
-export function CreationGate({ area, onDismiss = goBack, children }: CreationGateProps): ReactNode {
+export function CreationGate({ area, children }: CreationGateProps): ReactNode {
   const { active } = useEntitlement(area);
   const [wasActive, setWasActive] = useState(active);
   if (active && !wasActive) setWasActive(true);
-  return wasActive ? children : <Paywall area={area} onDismiss={onDismiss} />;
+  return wasActive ? children : <Paywall area={area} onDismiss={goBack} />;
 }

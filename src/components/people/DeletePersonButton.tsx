@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
+import { UNKNOWN_PERSON } from '@/domain/people';
 import type { Entry } from '@/domain/records/record';
 import { counted } from '@/domain/text';
 import { IconButton } from '@/ui/Button';
 import { goBack } from '@/ui/navigation';
 import { useOverlays } from '@/ui/Overlays';
 import { useRemove } from '../records/useRemove';
-import { UNKNOWN_PERSON } from './usePersonName';
 
 interface DeletePersonProps {
   person: Entry<'person'>;

@@ -8,7 +8,8 @@ import { useEntries, useEntry, type Loading } from '@/state/recordHooks';
 import { Button, IconButton } from '@/ui/Button';
 import { EmptyState, type EmptyStateProps } from '@/ui/EmptyState';
 import { Column, Row } from '@/ui/layout';
-import { ListScreen, titled } from '@/ui/ListScreen';
+import { ListScreen } from '@/ui/ListScreen';
+import { createSection, insertMonthTitles } from '@/ui/listSections';
 import { LoadState } from '@/ui/LoadState';
 import { Screen } from '@/ui/Screen';
 import { DateRow } from '../dates/DateRow';
@@ -16,7 +17,6 @@ import { Gallery } from '../photos/Gallery';
 import { PlanRow } from '../plans/PlanRow';
 import { addAction, editorRoute, KIND_LOOKS } from '../records/kindLooks';
 import { MissingRecord } from '../records/MissingRecord';
-import { withMonths } from '../records/withMonths';
 import { DeletePersonButton } from './DeletePersonButton';
 import { PersonCard } from './PersonCard';
 
@@ -48,8 +48,8 @@ export function PersonDetail({ id }: { id: string }): ReactNode {
   const items = useMemo(() => {
     const { upcoming, passed } = plansByStage(plans, now);
     return [
-      ...titled('Plans', [...upcoming, ...passed]),
-      ...withMonths(dates, ({ data }) => data.date, formats),
+      ...createSection('Plans', [...upcoming, ...passed]),
+      ...insertMonthTitles(dates, ({ data }) => data.date, formats),
     ];
   }, [plans, dates, now, formats]);
 

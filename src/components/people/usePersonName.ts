@@ -1,7 +1,6 @@
 import { PERSONAL } from '@/domain/journals';
+import { UNKNOWN_PERSON } from '@/domain/people';
 import { useEntry } from '@/state/recordHooks';
-
-export const UNKNOWN_PERSON = 'Unknown person';
 
 /** "Unknown person" once they are deleted. Empty while people load, and without an id. */
 export function usePersonName(id: string | null | undefined): string {

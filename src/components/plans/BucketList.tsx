@@ -4,7 +4,8 @@ import { formatCount } from '@/domain/text';
 import { useJournal } from '@/state/journalHooks';
 import { useEntries } from '@/state/recordHooks';
 import { Card } from '@/ui/Card';
-import { ListScreen, titled } from '@/ui/ListScreen';
+import { ListScreen } from '@/ui/ListScreen';
+import { createSection } from '@/ui/listSections';
 import { ProgressBar } from '@/ui/Progress';
 import { Text } from '@/ui/Text';
 import { addAction, KIND_LOOKS } from '../records/kindLooks';
@@ -17,9 +18,9 @@ export function BucketList({ toolbar }: { toolbar: ReactNode }): ReactNode {
     const { place, activity, done } = splitBucketList(entries);
     return {
       items: [
-        ...titled('Places to go', place),
-        ...titled('Things to do', activity),
-        ...titled('Done', done),
+        ...createSection('Places to go', place),
+        ...createSection('Things to do', activity),
+        ...createSection('Done', done),
       ],
       doneCount: done.length,
     };

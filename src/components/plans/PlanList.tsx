@@ -2,7 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { PLAN_STAGES } from '@/domain/plans';
 import { formatCount } from '@/domain/text';
 import { useModeJournal } from '@/state/journalHooks';
-import { ListScreen, titled } from '@/ui/ListScreen';
+import { ListScreen } from '@/ui/ListScreen';
+import { createSection } from '@/ui/listSections';
 import { addAction, KIND_LOOKS } from '../records/kindLooks';
 import { PlanCard } from './PlanCard';
 import { PlanRow } from './PlanRow';
@@ -14,7 +15,7 @@ export function PlanList({ toolbar }: { toolbar?: ReactNode }): ReactNode {
   const { readOnly } = useModeJournal();
   const { plans, loading } = usePlans();
   const items = useMemo(
-    () => PLAN_STAGES.flatMap((stage) => titled(STAGE_LOOKS[stage].label, plans[stage])),
+    () => PLAN_STAGES.flatMap((stage) => createSection(STAGE_LOOKS[stage].label, plans[stage])),
     [plans],
   );
   const upcomingCount = plans.upcoming.length;

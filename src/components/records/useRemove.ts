@@ -1,5 +1,4 @@
-import type { RecordRef } from '@/domain/records/record';
-import { draftKey } from '@/state/drafts';
+import { getRecordKey, type RecordRef } from '@/domain/records/record';
 import { useApp } from '@/state/hooks';
 import { useOverlays } from '@/ui/Overlays';
 import { useAttempt } from '@/ui/useAttempt';
@@ -14,7 +13,7 @@ export function useRemove(): (records: readonly RecordRef[], message: string) =>
       await edits.remove(records);
       toast(message, { label: 'Undo', onPress: () => run(() => edits.undoRemove(records)) });
       await drafts.update(
-        Object.fromEntries(records.map((record) => [draftKey(record), undefined])),
+        Object.fromEntries(records.map((record) => [getRecordKey(record), undefined])),
       );
     });
 }

@@ -3,7 +3,8 @@ import { searchWords } from '@/domain/search';
 import { formatCount } from '@/domain/text';
 import { useSetting } from '@/state/hooks';
 import { useModeJournal } from '@/state/journalHooks';
-import { ListScreen, titled } from '@/ui/ListScreen';
+import { ListScreen } from '@/ui/ListScreen';
+import { createSection } from '@/ui/listSections';
 import { TextBox } from '@/ui/TextField';
 import { KIND_LOOKS } from '../records/kindLooks';
 import { SearchResult } from './SearchResult';
@@ -23,7 +24,7 @@ export function SearchScreen(): ReactNode {
   const items = useMemo(
     () =>
       results.flatMap(({ kind, entries }) =>
-        titled(`${KIND_LOOKS[kind].group} · ${formatCount(entries.length)}`, entries),
+        createSection(`${KIND_LOOKS[kind].group} · ${formatCount(entries.length)}`, entries),
       ),
     [results],
   );

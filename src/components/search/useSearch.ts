@@ -1,13 +1,15 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useCallback, useEffect, useMemo } from 'react';
 import { belongsIn } from '@/domain/records/kinds';
 import type { Entry } from '@/domain/records/record';
 import { matching, searchableText } from '@/domain/search';
 import { fold } from '@/domain/text';
+import type { RecordStore } from '@/services/records/recordStore';
 import { useApp } from '@/state/hooks';
+import { useRecordsQuery } from '@/state/queryHooks';
 import { useEntries, type Loading } from '@/state/recordHooks';
 import { KIND_LOOKS, type ListedKind } from '../records/kindLooks';
 
-export interface KindResults {
+interface KindResults {
   kind: ListedKind;
   entries: readonly Entry<ListedKind>[];
 }
@@ -25,33 +27,23 @@ function prepare(entries: readonly Entry<ListedKind>[]): () => void {
 }
 
 /** All of a journal's content, by kind. */
-function useContent(journalId: string): Loading & { content: KindResults[] | undefined } {
-  const { records } = useApp();
-  const [content, setContent] = useState<KindResults[] | 'failed'>();
-  const [attempt, setAttempt] = useState(0);
-
-  useEffect(() => {
-    const kinds = (Object.keys(KIND_LOOKS) as ListedKind[]).filter((kind) =>
-      belongsIn(kind, journalId),
-    );
-    const read = () =>
-      Promise.all(
-        kinds.map(async (kind) => ({ kind, entries: await records.entries(journalId, kind) })),
-      ).then(setContent, () => setContent('failed'));
-    void read();
-    return records.subscribe(read);
-  }, [records, journalId, attempt]);
-
-  const retry = () => setAttempt(attempt + 1);
-  if (content === 'failed') return { status: content, content: undefined, retry };
-  return { status: content ? 'ready' : 'loading', content, retry };
+function readContent(records: RecordStore, journalId: string): Promise<KindResults[]> {
+  const kinds = (Object.keys(KIND_LOOKS) as ListedKind[]).filter((kind) =>
+    belongsIn(kind, journalId),
+  );
+  return Promise.all(
+    kinds.map(async (kind) => ({ kind, entries: await records.entries(journalId, kind) })),
+  );
 }
 
 export function useSearch(
   journalId: string,
   words: readonly string[],
 ): Loading & { results: KindResults[] } {
-  const { content, ...loading } = useContent(journalId);
+  const { records } = useApp();
+  const { value: content, loading } = useRecordsQuery(
+    useCallback(() => readContent(records, journalId), [records, journalId]),
+  );
   const people = useEntries(journalId, 'person').entries;
   const names = useMemo(
     () => new Map(people.map(({ id, data }) => [id, fold(data.name)])),

@@ -7,6 +7,7 @@ import { Section } from '@/ui/Section';
 import { Segmented } from '@/ui/Segmented';
 import { Text } from '@/ui/Text';
 import { PartnerRow, SyncRow } from '../account/summaryRows';
+import { VAULT_ICON } from '../lock/icons';
 import { LockRow } from '../lock/LockRow';
 import { MODE_LOOKS, useEnterMode } from '../onboarding/modes';
 import { CoupleRow, PastJournalsRow, ProfileRow, SubscriptionRow } from './summaryRows';
@@ -42,8 +43,7 @@ export function SettingsScreen(): ReactNode {
           <ListRow
             title="Vault"
             detail="Photos only you can open"
-            icon="key-outline"
-            tone="lilac"
+            {...VAULT_ICON}
             onPress={() => router.navigate('/vault')}
           />
           <ListRow

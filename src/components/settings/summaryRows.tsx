@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Area } from '@/domain/entitlement';
 import { PERSONAL } from '@/domain/journals';
+import { formatCoupleNames } from '@/domain/names';
 import { PROFILE_ID } from '@/domain/records/kinds';
 import { counted } from '@/domain/text';
 import { useApp, useEntitlement, useSetting } from '@/state/hooks';
@@ -19,7 +20,7 @@ export function CoupleRow(): ReactNode {
   return (
     <ListRow
       title="Names and start date"
-      detail={`${names.join(' & ')} · ${formats.shortDay(startDate)}`}
+      detail={`${formatCoupleNames(names)} · ${formats.shortDay(startDate)}`}
       lines={2}
       icon="heart-outline"
       tone="blush"

@@ -4,7 +4,8 @@ import type { Occasion } from '@/domain/specialDays';
 import { useToday } from '@/state/hooks';
 import { useJournal } from '@/state/journalHooks';
 import { ListGroup } from '@/ui/ListRow';
-import { ListScreen, titled } from '@/ui/ListScreen';
+import { ListScreen } from '@/ui/ListScreen';
+import { createSection } from '@/ui/listSections';
 import { addAction, KIND_LOOKS } from '../records/kindLooks';
 import { OccasionRow } from './OccasionRow';
 import { useOccasions } from './useOccasions';
@@ -28,7 +29,7 @@ export function SpecialDayList(): ReactNode {
       title="Special days"
       action={readOnly ? undefined : addAction('specialDay')}
       loading={loading}
-      items={[...titled('Coming up', coming), ...titled('Passed', passed)]}
+      items={[...createSection('Coming up', coming), ...createSection('Passed', passed)]}
       renderItem={(occasion) => (
         <ListGroup>
           <OccasionRow {...occasion} />

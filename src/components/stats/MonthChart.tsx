@@ -1,8 +1,8 @@
 import { useCallback, useMemo, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Day } from '@/domain/days';
+import { getMonthIndex, type Day } from '@/domain/days';
 import { axisTop, labelStep, type MonthCount } from '@/domain/stats/chart';
-import { monthNumber, rangeName } from '@/domain/stats/range';
+import { rangeName } from '@/domain/stats/range';
 import { counted, formatCount } from '@/domain/text';
 import { useApp } from '@/state/hooks';
 import { useTheme } from '@/theme/useTheme';
@@ -87,7 +87,7 @@ function TimeAxis({ months }: Months): ReactNode {
   const step = labelStep(months.length);
   const ticks = months
     .map(({ month }, index) => ({ month, share: index / (months.length - 1) }))
-    .filter(({ month }) => monthNumber(month) % step === 0);
+    .filter(({ month }) => getMonthIndex(month) % step === 0);
   return (
     <View style={styles.timeAxis}>
       {ticks.map(({ month, share }, index) => (

@@ -10,7 +10,8 @@ import { useEntries, useEntry } from '@/state/recordHooks';
 import { findPartnerName } from '@/state/vault/photoSharing';
 import type { MoveOutTarget } from '@/state/vault/vault';
 import { ListGroup, ListRow } from '@/ui/ListRow';
-import { ListScreen, titled } from '@/ui/ListScreen';
+import { ListScreen } from '@/ui/ListScreen';
+import { createSection } from '@/ui/listSections';
 import { useOverlays } from '@/ui/Overlays';
 import { useAttempt } from '@/ui/useAttempt';
 import { KIND_LOOKS } from '../records/kindLooks';
@@ -77,9 +78,9 @@ export function MoveOut({ id }: { id: string }): ReactNode {
   const isOrigin = (candidate: Candidate) => candidate.id === origin?.id;
   const others = candidates.filter((candidate) => !isOrigin(candidate));
   const items = [
-    ...titled('Where it came from', candidates.filter(isOrigin)),
+    ...createSection('Where it came from', candidates.filter(isOrigin)),
     ...sections.flatMap(({ kind, title }) =>
-      titled(
+      createSection(
         title,
         others.filter((other) => other.kind === kind),
       ),

@@ -9,13 +9,13 @@ import { isKind, kinds } from '../records/kinds';
 import type { Revision } from '../records/record';
 import { checkChange, describeIssue } from '../sync/checkChange';
 import { change } from '../sync/protocol';
+import { MEGABYTE } from '../units';
 import { BACKUP_ERRORS, DamagedBackupError } from './errors';
 
 export const BACKUP_HEADER = { app: 'fondays', format: 1 } as const;
 export const CONTENTS_PATH = 'fondays.json';
 export const PAGE_PATH = 'index.html';
 
-export const MEGABYTE = 1024 * 1024;
 export const BACKUP_LIMITS = { textBytes: 64 * MEGABYTE, photoCount: 100_000 };
 
 /** Files in `photos` are named by photo id, and those in `vault` by `vaultPhoto` record id. */

@@ -7,7 +7,7 @@ import { gameRecordId, holdsSeatOf, type Membership } from '../sync/secrecy';
 const OPEN_DAYS_IN_VIEW = 3;
 
 /** A round that somebody has played. */
-export interface PlayedRound {
+interface PlayedRound {
   /** Its date. */
   id: Day;
   /** The seat that has yet to answer. */

@@ -8,9 +8,9 @@ import { questionById, questionFor, type Question } from './questions';
 type BySeat<Value> = Record<Seat, Value | undefined>;
 
 /** `revealing`: both have submitted, and the other's words have yet to reach this phone. */
-export type RoundState = 'open' | 'waiting' | 'revealing' | 'revealed';
+type RoundState = 'open' | 'waiting' | 'revealing' | 'revealed';
 
-export interface Side {
+interface Side {
   submitted: boolean;
   /** Absent unless this phone may show them. */
   words: { answer: string; guess: string } | undefined;

@@ -1,7 +1,7 @@
 // What a widget says at any moment, worked out from the snapshot alone: the app may be closed.
 import { daysBetween, daysTogether, localDay, localTime, toInstant, type Day } from '../days';
 import { countdown, formatsFor } from '../formats';
-import { capitalised } from '../text';
+import { capitalised, formatCount } from '../text';
 import { WIDGETS, type WidgetName } from './catalogue';
 import type { WidgetSnapshot } from './snapshot';
 
@@ -66,7 +66,7 @@ function counter(snapshot: WidgetSnapshot, moment: number): Content | undefined 
   const { startDate, names, region } = snapshot;
   if (startDate === null) return undefined;
   return {
-    headline: daysTogether(startDate, localDay(moment)).toLocaleString('en'),
+    headline: formatCount(daysTogether(startDate, localDay(moment))),
     title: names || 'The two of you',
     detail: `Since ${formatsFor(region).shortDay(startDate)}`,
     aside: asideOf(occasionLines(snapshot, moment)),

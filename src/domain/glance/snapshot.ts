@@ -3,6 +3,7 @@
 import { daysTogether, localDay, plusDays, toInstant, type Day, type Instant } from '../days';
 import type { Region } from '../formats';
 import type { Mode } from '../journals';
+import { formatCoupleNames } from '../names';
 import { plansByStage, UNTITLED_PLAN } from '../plans';
 import type { DataOf } from '../records/kinds';
 import type { Entry } from '../records/record';
@@ -13,9 +14,9 @@ const DAYS_LOOKED_AHEAD = 2000;
 // `comingOccasions` names each yearly day once and three milestones, so it misses none this near.
 const DAYS_PER_LOOK = 200;
 
-export type ComingDay = Pick<Occasion, 'id' | 'title' | 'date'>;
+type ComingDay = Pick<Occasion, 'id' | 'title' | 'date'>;
 
-export interface ComingPlan {
+interface ComingPlan {
   id: string;
   title: string;
   startsAt: Instant;
@@ -37,7 +38,7 @@ export interface WidgetSnapshot {
   occasions: ComingDay[];
 }
 
-export interface SnapshotSource {
+interface SnapshotSource {
   mode: Mode;
   region: Region;
   couple: Pick<DataOf<'couple'>, 'startDate' | 'names'> | undefined;
@@ -86,7 +87,7 @@ export function takeSnapshot(source: SnapshotSource, now: number): WidgetSnapsho
     mode,
     region,
     startDate: couple?.startDate ?? null,
-    names: couple && !hideTitles ? couple.names.join(' & ') : '',
+    names: couple && !hideTitles ? formatCoupleNames(couple.names) : '',
     plans,
     occasions,
   };

@@ -2,6 +2,7 @@
 // all follow from here. Schemas are loose, so that fields from a later release survive.
 import { z } from 'zod';
 import { PERSONAL, SEATS } from '../journals';
+import { formatCoupleNames } from '../names';
 import {
   amount,
   currency,
@@ -23,7 +24,7 @@ import {
   uuid,
 } from './fields';
 
-export interface KindRules<Data> {
+interface KindRules<Data> {
   /** What one is called in a sentence. */
   noun: string;
   livesIn: 'couple' | 'personal' | 'either';
@@ -92,7 +93,7 @@ export const kinds = {
       noun: 'names and start date',
       livesIn: 'couple',
       role: 'header',
-      headline: ({ names }) => names.join(' & '),
+      headline: ({ names }) => formatCoupleNames(names),
       when: ({ startDate }) => startDate,
     },
   ),

@@ -43,6 +43,11 @@ export interface Entry<K extends Kind> extends LocalRecord {
   data: DataOf<K>;
 }
 
+/** Identifies a record across journals. Drafts are stored under it, so its format is fixed. */
+export function getRecordKey({ journalId, kind, id }: RecordRef): string {
+  return `${journalId}/${kind}/${id}`;
+}
+
 /** The photos that a record uses. Every kind names its own in `photoIds`. */
 export function photoIdsOf({ kind, data }: Pick<Revision, 'kind' | 'data'>): string[] {
   const content = kind === 'replaced' ? (data as DataOf<'replaced'> | null)?.data : data;

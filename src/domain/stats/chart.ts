@@ -1,4 +1,5 @@
-import { monthAt, monthNumber, sliceRange, unitOf, type Bounds, type Range } from './range';
+import { getMonthIndex } from '../days';
+import { monthAt, sliceRange, unitOf, type Bounds, type Range } from './range';
 import type { Logged } from './summary';
 
 export interface MonthCount {
@@ -23,8 +24,8 @@ export function datesPerMonth(
     month: [range, range],
   } as const;
   const [from, to] = spans[unitOf(range)];
-  const last = monthNumber(to);
-  const first = Math.min(monthNumber(from), last - FEWEST_MONTHS + 1);
+  const last = getMonthIndex(to);
+  const first = Math.min(getMonthIndex(from), last - FEWEST_MONTHS + 1);
   return Array.from({ length: last - first + 1 }, (_, index) => {
     const month = monthAt(first + index);
     return { month, count: sliceRange(latestFirst, month).length };

@@ -1,4 +1,4 @@
-import { formatCount } from '../text';
+import { formatCount, pluralise } from '../text';
 
 /** A formatted number and its caption. */
 export interface Figure {
@@ -6,12 +6,8 @@ export interface Figure {
   label: string;
 }
 
-export function createCountFigure(
-  count: number,
-  singular: string,
-  plural = `${singular}s`,
-): Figure {
-  return { value: formatCount(count), label: count === 1 ? singular : plural };
+export function createCountFigure(count: number, singular: string, plural?: string): Figure {
+  return { value: formatCount(count), label: pluralise(count, singular, plural) };
 }
 
 export function createFeelingFigure(averageFeeling: number): Figure {

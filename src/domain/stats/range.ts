@@ -1,9 +1,9 @@
-import type { Day } from '../days';
+import { getMonthIndex, type Day } from '../days';
 import type { Formats } from '../formats';
 
 /** What its days begin with: `2026-02` for a month, `2026` for a year, nothing for all time. */
 export type Range = string;
-export type RangeUnit = 'all' | 'year' | 'month';
+type RangeUnit = 'all' | 'year' | 'month';
 /** The first and last day that there is anything to say about. */
 export type Bounds = readonly [first: Day, last: Day];
 
@@ -23,11 +23,7 @@ export function rangeName(range: Range, formats: Formats): string {
   return unitOf(range) === 'month' ? formats.month(`${range}-01`) : range || 'All time';
 }
 
-/** Months since January of the year 0, for a month or a day. */
-export function monthNumber(month: Range | Day): number {
-  return Number(month.slice(0, 4)) * 12 + Number(month.slice(5, 7)) - 1;
-}
-
+/** The inverse of `getMonthIndex`. */
 export function monthAt(number: number): Range {
   return `${Math.floor(number / 12)}-${String((number % 12) + 1).padStart(2, '0')}`;
 }
@@ -73,7 +69,7 @@ export function inUnit(range: Range, unit: RangeUnit, today: Day): Range {
 /** The year or month before or after, unless that is out of bounds. */
 export function stepped(range: Range, step: 1 | -1, [first, last]: Bounds): Range | undefined {
   const next =
-    unitOf(range) === 'month' ? monthAt(monthNumber(range) + step) : String(Number(range) + step);
+    unitOf(range) === 'month' ? monthAt(getMonthIndex(range) + step) : String(Number(range) + step);
   const isBeyond = step < 0 ? next < first.slice(0, next.length) : next > last;
   return isBeyond ? undefined : next;
 }

@@ -4,7 +4,6 @@ import {
   BACKUP_LIMITS,
   CONTENTS_PATH,
   encodeContents,
-  MEGABYTE,
   PAGE_PATH,
   parseContents,
   type Contents,
@@ -12,6 +11,7 @@ import {
 import { hasSignature, JPEG_SIGNATURE } from '@/domain/photos';
 import { Problem } from '@/domain/problem';
 import { LIMITS } from '@/domain/sync/protocol';
+import { MEGABYTE } from '@/domain/units';
 import type { PickedFile, WriteFile } from '../device/documents';
 import type { Cryptography } from '../device/security';
 import { entriesOf, zipOf, type ZipEntry } from './zip';

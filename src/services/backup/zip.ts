@@ -11,9 +11,9 @@ import {
   ZipWriter,
 } from '@zip.js/zip.js/lib/zip-core-native.js';
 import { BACKUP_ERRORS, DamagedBackupError, OversizedBackupError } from '@/domain/backup/errors';
-import { MEGABYTE } from '@/domain/backup/format';
 import { hasSignature } from '@/domain/photos';
 import { Problem } from '@/domain/problem';
+import { MEGABYTE } from '@/domain/units';
 import type { PickedFile, WriteFile } from '../device/documents';
 
 const ZIP_SIGNATURE = [0x50, 0x4b];

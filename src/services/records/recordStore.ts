@@ -5,10 +5,7 @@ import type { KeyValueStorage } from '../device/storage';
 import { Collection, RECORDS_KEY, type Revisions } from './collection';
 
 /** Gives a record's next state: the same object leaves it alone, and undefined removes it. */
-export type Reviser<Item> = (
-  current: LocalRecord | undefined,
-  item: Item,
-) => LocalRecord | undefined;
+type Reviser<Item> = (current: LocalRecord | undefined, item: Item) => LocalRecord | undefined;
 
 type Listener = (written: LocalRecord[]) => void;
 

@@ -1,8 +1,6 @@
-import type { LocalRecord, RecordRef } from '@/domain/records/record';
+import { getRecordKey, type LocalRecord } from '@/domain/records/record';
 import { takesChanges, type SyncHost } from './host';
 import { isHeldBack } from './vaultRules';
-
-export const keyOf = ({ journalId, kind, id }: RecordRef): string => `${journalId}/${kind}/${id}`;
 
 /** An index of the records that are pending or refused, so that no save has to look for them. */
 export class Outbox {
@@ -12,7 +10,7 @@ export class Outbox {
   constructor(private readonly host: SyncHost) {}
 
   note(record: LocalRecord): void {
-    const key = keyOf(record);
+    const key = getRecordKey(record);
     const pending = this.pendingByJournal.get(record.journalId) ?? new Map<string, LocalRecord>();
     this.pendingByJournal.set(record.journalId, pending);
     if (record.pending) pending.set(key, record);

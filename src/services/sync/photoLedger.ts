@@ -2,11 +2,10 @@
 // use, which files are here and what the server's `photo` records say, so they resume after a kill.
 import { PHOTO_SIZES, type PhotoSize } from '@/domain/photos';
 import type { DataOf } from '@/domain/records/kinds';
-import { photoIdsOf, type LocalRecord } from '@/domain/records/record';
+import { getRecordKey, photoIdsOf, type LocalRecord } from '@/domain/records/record';
 import type { UploadQuery } from '@/domain/sync/protocol';
 import type { RecordStore } from '../records/recordStore';
 import { takesChanges, takesPhotos, type SyncHost } from './host';
-import { keyOf } from './outbox';
 import { isHeldBack, photoHiddenBy } from './vaultRules';
 
 /** How the last try at one file went. It counts until the server says something new of the photo. */
@@ -49,7 +48,7 @@ export class PhotoLedger {
 
   note(record: LocalRecord): void {
     if (record.kind === 'photo') return this.notePhoto(record);
-    const key = keyOf(record);
+    const key = getRecordKey(record);
     const hiddenId = photoHiddenBy(record);
     if (hiddenId) this.hiddenByRecord.set(key, hiddenId);
     else this.hiddenByRecord.delete(key);
@@ -120,7 +119,7 @@ export class PhotoLedger {
   }
 
   private useOf(journalId: string, id: string): Use {
-    const key = keyOf({ journalId, kind: 'photo', id });
+    const key = getRecordKey({ journalId, kind: 'photo', id });
     const use = this.uses.get(key) ?? { journalId, id, users: new Map(), attempts: {} };
     this.uses.set(key, use);
     return use;

@@ -3,7 +3,6 @@ import {
   encodeContents,
   BACKUP_HEADER,
   getPhotoPath,
-  MEGABYTE,
   type Contents,
 } from '@/domain/backup/format';
 import { selectExportableRecords, isUserEntry, collectPhotoIds } from '@/domain/backup/selection';
@@ -12,6 +11,7 @@ import { PERSONAL } from '@/domain/journals';
 import { PHOTO_SIZES } from '@/domain/photos';
 import { Problem } from '@/domain/problem';
 import { counted } from '@/domain/text';
+import { MEGABYTE } from '@/domain/units';
 import type { OnProgress, PhotoFile } from '@/services/backup/archive';
 import type { Fondays } from '../fondays';
 import { omitHiddenPhotos, readHiddenPhotoIds } from '../vault/hiddenPhotos';

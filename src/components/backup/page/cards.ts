@@ -5,6 +5,7 @@ import type { Formats } from '@/domain/formats';
 import { questionById } from '@/domain/game/questions';
 import { otherSeat, SEATS } from '@/domain/journals';
 import { formatSpent } from '@/domain/money/writing';
+import { UNKNOWN_PERSON } from '@/domain/people';
 import { kinds, rulesOf, type DataOf, type Kind } from '@/domain/records/kinds';
 import { photoIdsOf, type Revision } from '@/domain/records/record';
 import { gameRecordId } from '@/domain/sync/secrecy';
@@ -52,7 +53,7 @@ const FIELD_FORMATTERS = new Map<string, (data: RecordData, context: PageContext
     },
   ],
   ['authorId', ({ authorId }, { names }) => `Added by ${names.get(`${authorId}`) ?? 'one of you'}`],
-  ['personId', ({ personId }, { names }) => `With ${names.get(`${personId}`) ?? 'Unknown person'}`],
+  ['personId', ({ personId }, { names }) => `With ${names.get(`${personId}`) ?? UNKNOWN_PERSON}`],
   ['endDate', ({ endDate }, { formats }) => `Until ${formats.shortDay(`${endDate}`)}`],
   ['feeling', ({ feeling }) => `Felt ${feeling} of 5`],
   ['status', ({ status }) => capitalised(`${status}`)],

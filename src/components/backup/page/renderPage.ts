@@ -6,7 +6,7 @@ import { formatsFor, type Region } from '@/domain/formats';
 import { nameAt, PERSONAL, SEATS } from '@/domain/journals';
 import { isKind, KINDS, PROFILE_ID, rulesOf, type DataOf, type Kind } from '@/domain/records/kinds';
 import type { Revision } from '@/domain/records/record';
-import { capitalised, compareText, formatCount } from '@/domain/text';
+import { capitalised, compareText, formatCount, pluralise } from '@/domain/text';
 import {
   buildRecordCard,
   buildRoundCards,
@@ -88,7 +88,7 @@ function buildJournalView(contents: Contents, id: string, region: Region) {
     cover: findPhotos(couple?.photoIds ?? []),
     counter: couple && {
       days: formatCount(days),
-      unit: days === 1 ? 'day' : 'days',
+      unit: pluralise(days, 'day'),
       since: closedAt
         ? `${formats.day(couple.startDate)} to ${formats.day(localDay(closedAt))}`
         : `Together since ${formats.day(couple.startDate)}`,

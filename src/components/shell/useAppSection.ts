@@ -3,7 +3,7 @@ import { useSetting } from '@/state/hooks';
 import { useShownJournal } from '@/state/journalHooks';
 
 /** The part of the app that the user is in. */
-export function usePlace(): Mode | 'welcome' | 'offer' {
+export function useAppSection(): Mode | 'welcome' | 'offer' {
   const mode = useSetting('mode');
   const offerPending = useSetting('offerPending');
   const journal = useShownJournal();

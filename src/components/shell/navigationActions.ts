@@ -3,6 +3,7 @@ import type { Action } from '@/ui/Button';
 
 export const openSignIn = (): void => router.navigate('/sign-in');
 export const openExport = (): void => router.navigate('/settings/backup');
+export const openRestore = (): void => router.navigate('/restore');
 export const openPartnerLink = (): void => router.navigate('/settings/partner');
 
 export const ENTER_INVITE: Action = {

@@ -1,7 +1,13 @@
+// Builds the `items` of a `ListScreen`, in which a string is a section title.
 import type { Day } from '@/domain/days';
 import type { Formats } from '@/domain/formats';
 
-/** Starts a section of a `ListScreen` wherever the first `prefixLength` characters of the day change. */
+/** Returns `title` followed by `items`, or an empty array if there are no items. */
+export function createSection<Item>(title: string, items: readonly Item[]): (Item | string)[] {
+  return items.length > 0 ? [title, ...items] : [];
+}
+
+/** Starts a section wherever the first `prefixLength` characters of the day change. */
 function insertTitles<Item>(
   items: readonly Item[],
   getDay: (item: Item) => Day,
@@ -28,7 +34,7 @@ export function insertYearTitles<Item>(
   return insertTitles(items, getDay, 'YYYY'.length, (year) => year);
 }
 
-export function withMonths<Item>(
+export function insertMonthTitles<Item>(
   items: readonly Item[],
   getDay: (item: Item) => Day,
   formats: Formats,

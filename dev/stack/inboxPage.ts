@@ -3,7 +3,7 @@ import { createServer } from 'node:http';
 import escapeHtml from 'escape-html';
 import type { Inbox, Mail } from './inbox';
 
-const entry = ({ to, code = '', receivedAt }: Mail): string =>
+const renderMail = ({ to, code = '', receivedAt }: Mail): string =>
   `<li><b>${code}</b> <span>${escapeHtml(to)}<br>${new Date(receivedAt).toLocaleTimeString()}</span></li>`;
 
 const page = (mails: Mail[]): string => `<!doctype html>
@@ -16,7 +16,7 @@ const page = (mails: Mail[]): string => `<!doctype html>
   li { display: flex; align-items: center; gap: 12px; padding: 8px 0; border-top: 1px solid #8884; overflow-wrap: anywhere }
   b { flex: none; font-size: 20px; letter-spacing: 1px; user-select: all }
 </style>
-<ul>${mails.map(entry).join('') || '<li>Sign-in codes show up here.</li>'}</ul>
+<ul>${mails.map(renderMail).join('') || '<li>Sign-in codes show up here.</li>'}</ul>
 <script>
   setInterval(async () => {
     if ((await (await fetch('/mails')).json()).length !== ${mails.length}) location.reload();

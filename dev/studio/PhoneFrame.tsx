@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { Switch } from './inputs';
 import type { StudioPhone } from './phones';
 
-/** One phone, under the controls that are used most. */
+/** One phone's iframe, with its Offline and Relaunch controls. */
 export function PhoneFrame({ phone: { name, controls } }: { phone: StudioPhone }): ReactNode {
   const isOffline = useStore(controls, (state) => state.offline);
   return (

@@ -65,29 +65,38 @@ test('the push example in docs/api.md starts a journal', async () => {
   });
 });
 
-test("accept returns the couple with the owner's entitlement, and unlink ends it", async () => {
-  const { partner, coupleId, couple } = await linkCouple();
+test("accept returns the couple with the owner's entitlement", async () => {
+  const { coupleId, couple } = await linkCouple();
   expect(couple).toMatchObject({ id: coupleId, linkState: 'linked', entitlement: MONTHLY });
+});
+
+test('unlink returns the couple with an inactive entitlement', async () => {
+  const { partner, coupleId } = await linkCouple();
   expect(await postJson(partner, '/couples/unlink', { coupleId })).toMatchObject({
     linkState: 'unlinked',
     entitlement: { active: false },
   });
 });
 
-test('a memory and its photo reach the partner', async () => {
+test("a pushed memory resolves the partner's long poll", async () => {
   const { owner, partner, coupleId } = await linkCouple();
-  const [photoId, bytes] = [randomUUID(), fileOf()];
   const longPoll = pullPage(partner, `?since=${(await pullPage(partner)).cursor}&wait=25`);
   const data = {
     title: 'Picnic',
     date: '2024-06-01',
     note: 'It rained',
-    photoIds: [photoId],
+    photoIds: [randomUUID()],
     authorId: 'owner',
   };
   await pushChange(owner, { journalId: coupleId, kind: 'memory', id: randomUUID(), data });
   expect((await longPoll).records).toMatchObject([{ data }]);
+});
 
+test("the partner downloads a memory's uploaded photo", async () => {
+  const { owner, partner, coupleId } = await linkCouple();
+  const [photoId, bytes] = [randomUUID(), fileOf()];
+  const data = { title: 'Picnic', date: '2024-06-01', photoIds: [photoId], authorId: 'owner' };
+  await pushChange(owner, { journalId: coupleId, kind: 'memory', id: randomUUID(), data });
   await fetch(`${server.stack.api.url}/media?id=${photoId}&journalId=${coupleId}`, {
     method: 'POST',
     headers: { authorization: `Bearer ${owner}` },

@@ -5,7 +5,7 @@ const NOW = '2026-06-01T12:00:00.000Z';
 const MONTHLY = { active: true, product: 'monthly', expiresAt: '2026-06-02T12:00:00.000Z' };
 const JOINED_JOURNAL = { seat: 'partner', linkState: 'linked', entitlement: MONTHLY };
 
-test('a subscription ends at its expiry time, with no word from the store', () => {
+test('a subscription ends at its expiry time, without an update from the store', () => {
   expect(entitlementIn('couple', MONTHLY, undefined, NOW).active).toBe(true);
   expect(entitlementIn('couple', MONTHLY, undefined, MONTHLY.expiresAt).active).toBe(false);
 });

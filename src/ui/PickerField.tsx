@@ -36,7 +36,7 @@ export function PickerField<Value extends string>({
       selectedValue={value}
       onValueChange={(picked) => onChange(picked)}
       itemStyle={{ color: theme.text }}
-      style={Platform.OS !== 'ios' && styles.overFace}
+      style={Platform.OS !== 'ios' && styles.invisibleOverlay}
     >
       {items}
     </Picker>
@@ -69,7 +69,7 @@ export function PickerField<Value extends string>({
 }
 
 const styles = StyleSheet.create({
-  overFace: {
+  invisibleOverlay: {
     position: 'absolute',
     width: '100%',
     height: '100%',

@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY_MS } from '@/domain/days';
 import { PERSONAL } from '@/domain/journals';
 import { summariseExport } from '@/state/backup/export';
-import { changesNothing } from '@/state/backup/restorePlan';
+import { isEmptyPlan } from '@/state/backup/restorePlan';
 import { listRecentlyDeleted, removeForGood } from '@/state/recentlyDeleted';
 import { startCoupleJournal, startSingleJournal } from '@/state/setUp';
 import { fakeJpeg } from '../support/memoryDevice';
@@ -54,7 +54,7 @@ test('export, wipe and restore give the same records and photo bytes, and a seco
   expect(await readState()).toEqual(before);
 
   phone.faults.beforeWrite = (key) => expect.unreachable(`Wrote ${key}`);
-  expect(changesNothing(await restoreZip(phone, zip))).toBe(true);
+  expect(isEmptyPlan(await restoreZip(phone, zip))).toBe(true);
 });
 
 test('a restore that is killed at any write is finished by the next', async () => {
@@ -98,7 +98,7 @@ test('beside existing records, deleted ones come back and newer edits stand', as
   await restoreZip(phone, zip);
   expect(await phone.titles()).toEqual(['Beach', 'Edited', 'Edited, then deleted', 'New']);
   expect(await photos.read(photoId, 'full')).toEqual(fakeJpeg('full beach'));
-  expect(changesNothing(await restoreZip(phone, zip))).toBe(true);
+  expect(isEmptyPlan(await restoreZip(phone, zip))).toBe(true);
 });
 
 test("another phone's later edit wins and the displaced text is kept, unless its clock ran ahead", async () => {
@@ -108,7 +108,7 @@ test("another phone's later edit wins and the displaced text is kept, unless its
   other.clockErrorMs = DAY_MS;
   await other.app.edits.save(beach, { title: 'Later' });
   const zip = await exportZip(other);
-  expect(changesNothing(await restoreZip(phone, zip))).toBe(true);
+  expect(isEmptyPlan(await restoreZip(phone, zip))).toBe(true);
 
   phone.clockErrorMs = 2 * DAY_MS;
   await restoreZip(phone, zip);
@@ -155,7 +155,7 @@ describe('a journal whose couple was edited after the export', () => {
 
   test('is unchanged by a second restore', async () => {
     const { phone, zip } = await restoreAfterEditingCouple(NEW_RELATIONSHIP);
-    expect(changesNothing(await restoreZip(phone, zip))).toBe(true);
+    expect(isEmptyPlan(await restoreZip(phone, zip))).toBe(true);
   });
 
   test('is restored under its current names, if only they changed', async () => {

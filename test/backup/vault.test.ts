@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { changesNothing } from '@/state/backup/restorePlan';
+import { isEmptyPlan } from '@/state/backup/restorePlan';
 import { removeForGood } from '@/state/recentlyDeleted';
 import { fakeJpeg } from '../support/memoryDevice';
 import { createEmptyPhone, createPhoneWithJournal, exportZip, restoreZip } from './support';
@@ -59,7 +59,7 @@ test('a second restore of the vault changes nothing', async () => {
   const { zipWithVault } = await movePhotoToVault();
   const phone = await createEmptyPhone();
   await restoreZip(phone, zipWithVault);
-  expect(changesNothing(await restoreZip(phone, zipWithVault))).toBe(true);
+  expect(isEmptyPlan(await restoreZip(phone, zipWithVault))).toBe(true);
 });
 
 test('a vault photo that was exported without its thumbnail is restored', async () => {

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { changesNothing } from '@/state/backup/restorePlan';
+import { isEmptyPlan } from '@/state/backup/restorePlan';
 import { removeForGood } from '@/state/recentlyDeleted';
 import {
   eventually,
@@ -47,7 +47,7 @@ onEachBackend('a restore and sync', (server) => {
     for (const phone of [owner, partner]) expect(await phone.titles()).toEqual(['Beach', 'Walk']);
     const arrived = await eventually(() => partner.app.photos.read(photoId, 'full'));
     expect(new Uint8Array(arrived)).toEqual(fakeJpeg('full beach'));
-    expect(changesNothing(await restoreZip(owner, zip))).toBe(true);
+    expect(isEmptyPlan(await restoreZip(owner, zip))).toBe(true);
   });
 
   test.each(['owner', 'partner'])(

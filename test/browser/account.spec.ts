@@ -16,42 +16,68 @@ import { COUPLE } from './support/phone';
 const SIGN_IN = "Sign in to your device's cloud account";
 const seed = { couple: COUPLE, records: [memory('Picnic', {}, ['sunset'])] };
 
-test('sign-in takes messy input, and an empty account returns to set-up', async ({
-  openPhone,
-  cloud,
-}) => {
-  const phone = await openPhone({ cloud });
-  const email = newEmail();
-  await phone.tap('Sign in');
-  await phone.fill({ Email: 'alex@example' });
-  await phone.seesNo('Enter an email address');
-  await phone.tap('Send code');
-  await phone.sees('Enter an email address like');
-  await phone.fill({ Email: ` ${email.toUpperCase()} ` });
-  await phone.set({ offline: true });
-  await phone.tap('Send code');
-  await phone.sees("Can't reach the server");
-  await phone.set({ offline: false });
-  await phone.tap('Send code');
-  await phone.sees(`digits to ${email}.`);
+test.describe('sign-in', () => {
+  async function requestCode(phone, email) {
+    await phone.tap('Sign in');
+    await phone.fill({ Email: email });
+    await phone.tap('Send code');
+  }
 
-  await phone.tap('Send a new code');
-  await phone.sees('A new code is on its way');
-  expect(cloud.inbox.mails.filter(({ to }) => to === email)).toHaveLength(2);
-  const code = cloud.inbox.latestCodeFor(email);
-  await phone.fill({ Code: code === '000000' ? '111111' : '000000' });
-  await phone.tap('Sign in');
-  await phone.sees('That code is wrong or has expired');
-  await phone.fill({ Code: ` ${code.slice(0, 3)} - ${code.slice(3)} ` });
-  await phone.tap('Sign in');
-  await phone.sees("There's no journal here yet");
-  await expect(phone.control('Couple')).toBeVisible();
+  test('validates the address only on submit', async ({ openPhone }) => {
+    const phone = await openPhone({ path: '/sign-in' });
+    await phone.fill({ Email: 'alex@example' });
+    await phone.seesNo('Enter an email address');
+    await phone.tap('Send code');
+    await phone.sees('Enter an email address like');
+  });
+
+  test('can be retried after an offline request', async ({ openPhone, cloud }) => {
+    const phone = await openPhone({ cloud });
+    await phone.set({ offline: true });
+    await requestCode(phone, newEmail());
+    await phone.sees("Can't reach the server");
+    await phone.set({ offline: false });
+    await phone.tap('Send code');
+    await phone.sees('Check your email');
+  });
+
+  test('accepts a resent code after a wrong one', async ({ openPhone, cloud }) => {
+    const phone = await openPhone({ cloud });
+    const email = newEmail();
+    await requestCode(phone, email);
+    await phone.tap('Send a new code');
+    await phone.sees('A new code is on its way');
+    expect(cloud.inbox.mails.filter(({ to }) => to === email)).toHaveLength(2);
+    const code = cloud.inbox.latestCodeFor(email);
+    await phone.fill({ Code: code === '000000' ? '111111' : '000000' });
+    await phone.tap('Sign in');
+    await phone.sees('That code is wrong or has expired');
+    await phone.fill({ Code: code });
+    await phone.tap('Sign in');
+    await phone.sees("You're signed in");
+  });
+
+  test('normalises the address and the code', async ({ openPhone, cloud }) => {
+    const phone = await openPhone({ cloud });
+    const email = newEmail();
+    await requestCode(phone, ` ${email.toUpperCase()} `);
+    await phone.sees(`digits to ${email}.`);
+    const code = cloud.inbox.latestCodeFor(email);
+    await phone.fill({ Code: ` ${code.slice(0, 3)} - ${code.slice(3)} ` });
+    await phone.tap('Sign in');
+    await phone.sees("You're signed in");
+  });
+
+  test('to an empty account returns to set-up', async ({ openPhone, cloud }) => {
+    const phone = await openPhone({ cloud });
+    await phone.tap('Sign in');
+    await enterEmailAndCode(phone, cloud);
+    await phone.sees("There's no journal here yet");
+    await expect(phone.control('Couple')).toBeVisible();
+  });
 });
 
-test('a mail server that refuses is reported, and the address stays', async ({
-  openPhone,
-  cloud,
-}) => {
+test('an SMTP failure is reported without clearing the address', async ({ openPhone, cloud }) => {
   const smtp = createServer((socket) => socket.on('error', () => {}).end('554 No service\r\n'));
   await once(smtp.listen(0, '127.0.0.1'), 'listening');
   const SMTP_URL = `smtp://127.0.0.1:${smtp.address().port}`;
@@ -68,43 +94,44 @@ test('a mail server that refuses is reported, and the address stays', async ({
   }
 });
 
-test("a second device gets the journal, and never writes over the account's", async ({
+test('a fresh install offers no set-up until its pull has finished', async ({
+  openPhone,
+  cloud,
+}) => {
+  const email = await signIn(await openPhone({ cloud, seed }), cloud);
+  const fresh = await openPhone({ cloud });
+  await fresh.tap('Sign in');
+  await enterEmailAndCode(fresh, cloud, newEmail('mistyped'));
+  await fresh.page.route(/sync\/pull/, (route) => route.abort());
+  await fresh.tap('Sign in');
+  await enterEmailAndCode(fresh, cloud, email);
+  await fresh.sees('Fetching your journal', "Can't reach the server");
+  await expect(fresh.control('Couple')).toHaveCount(0);
+  await fresh.page.unrouteAll();
+  await fresh.launch();
+  await fresh.tap('Memories');
+  await expect.poll(() => fresh.photosShown()).toHaveLength(1);
+});
+
+test("a second device's own journal is brought in without overwriting the account's", async ({
   openPhone,
   cloud,
 }) => {
   const first = await openPhone({ cloud, seed });
   const email = await signIn(first, cloud);
-
-  await test.step('a fresh install offers no set-up while the journal is on its way', async () => {
-    const fresh = await openPhone({ cloud });
-    await fresh.tap('Sign in');
-    await enterEmailAndCode(fresh, cloud, newEmail('mistyped'));
-    await fresh.page.route(/sync\/pull/, (route) => route.abort());
-    await fresh.tap('Sign in');
-    await enterEmailAndCode(fresh, cloud, email);
-    await fresh.sees('Fetching your journal', "Can't reach the server");
-    await expect(fresh.control('Couple')).toHaveCount(0);
-    await fresh.page.unrouteAll();
-    await fresh.launch();
-    await fresh.tap('Memories');
-    await expect.poll(() => fresh.photosShown()).toHaveLength(1);
-  });
-
-  await test.step('one with a journal of its own is asked, also after a restart', async () => {
-    const couple = { startDate: '2023-05-05', names: ['Al', 'Sammy'] };
-    const used = await openPhone({ cloud, seed: { couple, records: [memory('Tablet note')] } });
-    await used.tap('Settings', 'Cloud sync', 'Sync this phone');
-    await enterEmailAndCode(used, cloud, email);
-    await used.sees('Bring in 1 entry?');
-    await used.page.goto('/');
-    await used.sees('a partner who joins will see');
-    await used.tap('Bring in');
-    await used.sees('Alex & Sam', 'Together since 14 February 2020');
-    await first.tap('Memories');
-    await first.sees('Tablet note', 'Picnic');
-    await first.tap('Home');
-    await first.sees('Together since 14 February 2020');
-  });
+  const couple = { startDate: '2023-05-05', names: ['Al', 'Sammy'] };
+  const second = await openPhone({ cloud, seed: { couple, records: [memory('Tablet note')] } });
+  await second.tap('Settings', 'Cloud sync', 'Sync this phone');
+  await enterEmailAndCode(used, cloud, email);
+  await second.sees('Bring in 1 entry?');
+  await second.page.goto('/');
+  await second.sees('a partner who joins will see');
+  await second.tap('Bring in');
+  await second.sees('Alex & Sam', 'Together since 14 February 2020');
+  await first.tap('Memories');
+  await first.sees('Tablet note', 'Picnic');
+  await first.tap('Home');
+  await first.sees('Together since 14 February 2020');
 });
 
 test('a device that was signed out keeps its journal and its queue', async ({

@@ -27,7 +27,7 @@ test('set-up previews the counter', async ({ openPhone }) => {
   await phone.sees(/^100 days$/, 'Alex & You');
 });
 
-test("set-up knows a Single user's name", async ({ openPhone }) => {
+test("set-up prefills a Single user's name", async ({ openPhone }) => {
   const phone = await openPhone({ seed: { profile: PROFILE }, path: '/start-couple' });
   await expect(phone.field('Your name')).toHaveValue('Alex');
 });

@@ -1,9 +1,6 @@
 import { expect, test } from './support/fixtures';
 
-test('Back on one phone of the studio leaves the other phone where it is', async ({
-  page,
-  appUrl,
-}) => {
+test('Back on one phone of the studio does not navigate the other', async ({ page, appUrl }) => {
   await page.goto(`${appUrl}/studio`);
   const [phoneA, phoneB] = ['A', 'B'].map((name) => page.frameLocator(`[name=${name}]`));
   const getPaths = () => ['A', 'B'].map((name) => new URL(page.frame(name).url()).pathname);

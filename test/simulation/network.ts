@@ -8,11 +8,11 @@ const ODDS = {
   lostReply: 7,
   arrivesAfterTimeout: 4,
   arrivesTwice: 4,
-  turnedAway: 2,
+  rejected: 2,
 };
 
 /** A network on which each request meets a random fate. What it holds up waits for `releaseOne`. */
-export function badNetwork(random) {
+export function createFaultyNetwork(random) {
   const held = [];
   const strays = [];
   let isHealed = false;
@@ -39,7 +39,7 @@ export function badNetwork(random) {
     lostReply: (send) => send().then(timeOut),
     arrivesAfterTimeout: (send) => (sendLater(send), timeOut()),
     arrivesTwice: (send) => (sendLater(send), send()),
-    turnedAway: () =>
+    rejected: () =>
       Promise.reject(apiProblem(random.pickItem(['too_many_requests', 'unavailable']))),
   };
 

@@ -2,9 +2,9 @@
 import { DAY_MS, MINUTE_MS } from '@/domain/days';
 import { Problem } from '@/domain/problem';
 import { launchPhone, link } from '../backend/phones';
-import { badNetwork } from './network';
+import { createFaultyNetwork } from './network';
 import { createReplyMonitor } from './replyMonitor';
-import { userActions } from './users';
+import { createUserActions } from './users';
 import { newWitness } from './witness';
 
 const STEPS = 80;
@@ -50,7 +50,7 @@ export async function runSchedule(random, server, time) {
     phones.push(Object.assign(phone, { name, seat, writesLeft: Infinity }));
   }
   const journalId = await setUp(phones);
-  const network = badNetwork(random);
+  const network = createFaultyNetwork(random);
   const witness = newWitness(phones);
   const replyMonitor = createReplyMonitor(journalId);
 
@@ -77,7 +77,7 @@ export async function runSchedule(random, server, time) {
   }
 
   const actions = {
-    ...userActions({ random, witness, journalId }),
+    ...createUserActions({ random, witness, journalId }),
     release: network.releaseOne,
     wait: () => time.pass(random.nextInt(5000)),
     goOffline: (phone) => phone.setOnline(false),
@@ -85,18 +85,19 @@ export async function runSchedule(random, server, time) {
     kill: (phone) => (phone.writesLeft = Math.min(phone.writesLeft, random.nextInt(5))),
     setClock: (phone) => (phone.clockErrorMs = random.pickItem(CLOCK_ERRORS_MS)),
   };
-  const upheaval = random.pickItem(['unlink', time.allowsRestore ? 'restore' : 'none', 'none']);
-  const upheavalAt = STEPS / 2 + random.nextInt(STEPS / 2);
-  const backupAt = random.nextInt(upheavalAt);
+  const disruption = random.pickItem(['unlink', time.allowsRestore ? 'restore' : 'none', 'none']);
+  const disruptionStep = STEPS / 2 + random.nextInt(STEPS / 2);
+  const backupStep = random.nextInt(disruptionStep);
   let restore;
 
   try {
     for (let step = 0; step < STEPS; step++) {
       const phone = random.pickItem(phones);
       if (phone.writesLeft < 0) await relaunch(phone);
-      if (upheaval === 'unlink' && step === upheavalAt) phone.app.account.unlink().catch(ifTold);
-      if (upheaval === 'restore' && step === backupAt) restore = await server.backUp();
-      if (restore && step === upheavalAt) {
+      if (disruption === 'unlink' && step === disruptionStep)
+        phone.app.account.unlink().catch(ifTold);
+      if (disruption === 'restore' && step === backupStep) restore = await server.backUp();
+      if (restore && step === disruptionStep) {
         await new Promise(setImmediate);
         network.loseHeldReplies();
         await witness.noteRestore();

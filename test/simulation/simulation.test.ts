@@ -34,7 +34,8 @@ function inMemory() {
         allowsRestore: true,
         // Mostly too short for the phones to finish, so that the next step lands in mid-sync.
         async moment() {
-          for (let turns = random.pickItem([0, 10, 40, 150, 600]); turns > 0; turns--) await null;
+          for (let tickCount = random.pickItem([0, 10, 40, 150, 600]); tickCount > 0; tickCount--)
+            await null;
         },
         pass: (ms) => vi.advanceTimersByTime(ms),
         // Nobody touches the phones: they have to get there by themselves.

@@ -7,7 +7,7 @@ const IDS = ['a', 'b', 'c'];
 const GAME_DAYS = ['2026-05-01', '2026-05-02', '2026-05-03'];
 
 /** What someone can do on a phone. Each goes through the calls that the screens make. */
-export function userActions({ random, witness, journalId }) {
+export function createUserActions({ random, witness, journalId }) {
   let saves = 0;
   // The person's id is the seat, so that record keys are unique across both personal journals.
   const pickRecord = ({ seat }) =>

@@ -53,11 +53,11 @@ export async function signOut(
   userId: string,
   deviceId: string,
 ): Promise<void> {
-  const [ended] = await resources.db.query(
+  const [deletedDevice] = await resources.db.query(
     'delete from devices where user_id = $1 and id::text = $2 returning id',
     [userId, deviceId],
   );
-  if (!ended) throw new Refusal('not_found');
+  if (!deletedDevice) throw new Refusal('not_found');
   resources.wakeups.wake([userId]);
   await recordRevocation(resources, 'devices', deviceId);
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { counted, formatEntryCount } from '@/domain/text';
-import { changesNothing, type RestorePlan } from '@/state/backup/restorePlan';
+import { isEmptyPlan, type RestorePlan } from '@/state/backup/restorePlan';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
 import { ListGroup, ListRow } from '@/ui/ListRow';
@@ -19,7 +19,7 @@ function describeCounts({ entryCount, photoCount, vault }: RestorePlan): string 
 
 export function RestoreOutcome({ plan }: { plan: RestorePlan }): ReactNode {
   const footer = <Button label="Open your journal" onPress={useGoHome()} />;
-  const summary = changesNothing(plan)
+  const summary = isEmptyPlan(plan)
     ? { title: 'Nothing to restore', message: 'Everything in this backup is already here.' }
     : { title: 'Restored', message: describeCounts(plan) };
   return (

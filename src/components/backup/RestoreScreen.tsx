@@ -2,7 +2,7 @@ import { useEffect, useState, type ReactNode } from 'react';
 import type { Archive } from '@/services/backup/archive';
 import type { PickedFile } from '@/services/device/documents';
 import { openBackup, restoreBackup } from '@/state/backup/restore';
-import { changesNothing, planRestore, type RestorePlan } from '@/state/backup/restorePlan';
+import { isEmptyPlan, planRestore, type RestorePlan } from '@/state/backup/restorePlan';
 import { useApp } from '@/state/hooks';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/EmptyState';
@@ -33,7 +33,7 @@ export function RestoreScreen(): ReactNode {
     await task.run({ title: 'Checking the backup', needsVault: false }, async (onProgress) => {
       const archive = await openBackup(app, picked, onProgress);
       const plan = await planRestore(app, archive.contents);
-      if (changesNothing(plan)) setCompletedPlan(plan);
+      if (isEmptyPlan(plan)) setCompletedPlan(plan);
       else setVerified({ archive, plan });
     });
   }

@@ -29,7 +29,7 @@ const RECENT_DATE_COUNT = 500;
 export function DateFields({ form }: { form: Fields<DateValues> }): ReactNode {
   const { locale } = useApp().services.system.region;
   const { entries } = useEntries(PERSONAL, 'dateLog');
-  const earlier = useMemo(() => {
+  const recentValues = useMemo(() => {
     const recentDates = entries.slice(0, RECENT_DATE_COUNT);
     return {
       places: recentDates.map(({ data }) => data.place),
@@ -43,14 +43,14 @@ export function DateFields({ form }: { form: Fields<DateValues> }): ReactNode {
       <SuggestingField
         label="Place"
         placeholder="Where did you go?"
-        earlier={earlier.places}
+        earlier={recentValues.places}
         {...form.field('place')}
       />
       <FeelingField label="Feeling" {...form.field('feeling')} />
       <SuggestingField
         label="Emotion tag"
         placeholder="A word for it, if you like"
-        earlier={earlier.tags}
+        earlier={recentValues.tags}
         {...form.field('feelingTag')}
       />
       <TextField

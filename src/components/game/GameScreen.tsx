@@ -38,18 +38,18 @@ export function GameScreen(): ReactNode {
   const items = useMemo(() => {
     const { readOnly } = journal;
     const member = membershipIn(journal);
-    const open = readOnly
+    const openDays = readOnly
       ? []
       : [
           ...findUnmarkedDays(rounds, marks, member, today),
           ...daysStillOpen(rounds, drafted, member, today),
         ];
-    const past = rounds.filter(({ id }) => (readOnly || id !== today) && !open.includes(id));
+    const past = rounds.filter(({ id }) => (readOnly || id !== today) && !openDays.includes(id));
     return [
       ...(readOnly ? [] : [TODAY]),
       ...createSection(
         'Still open',
-        open.map((id) => ({ id })),
+        openDays.map((id) => ({ id })),
       ),
       ...createSection('So far', marks.length > 0 ? [SCORE] : []),
       ...insertMonthTitles(past, ({ id }) => id, formats),

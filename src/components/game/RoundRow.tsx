@@ -28,14 +28,14 @@ export const RoundRow = memo(function RoundRow({ date }: { date: Day }): ReactNo
   const isLive = daysAway === 0 && !readOnly;
   const route: Href = isLive ? '/game' : { pathname: '/round/[date]', params: { date } };
   const category = CATEGORY_LOOKS[question.category];
-  const standing = round ? standingLook(round, readOnly) : { label: '…' };
+  const statusChip = round ? standingLook(round, readOnly) : { label: '…' };
   const day =
     Math.abs(daysAway) <= 1 ? capitalised(countdown(daysAway)) : formats.shortWeekday(date);
   return (
     <Card
       padding="lg"
       gap="sm"
-      label={`${day}, ${standing.label}, ${question.text}`}
+      label={`${day}, ${statusChip.label}, ${question.text}`}
       onPress={() => router.navigate(route)}
     >
       <Row wrap gap="sm" justify="space-between">
@@ -45,7 +45,7 @@ export const RoundRow = memo(function RoundRow({ date }: { date: Day }): ReactNo
             {isLive ? category.label : day}
           </Text>
         </Row>
-        <Chip {...standing} />
+        <Chip {...statusChip} />
       </Row>
       <Text variant={isLive ? 'heading' : 'strong'}>{question.text}</Text>
     </Card>

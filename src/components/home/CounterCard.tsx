@@ -11,7 +11,7 @@ import { CoupleAvatars } from './CoupleAvatars';
 interface CounterCardProps {
   names: readonly [string, string];
   coverId?: string | undefined;
-  /** Sits on the cover photo or, without one, beside the names. */
+  /** Rendered over the cover photo or, without `coverId`, beside the names. */
   coverButton?: ReactNode;
   children: ReactNode;
 }

@@ -10,7 +10,7 @@ import { ENTER_INVITE, openExport, START_NEW_JOURNAL } from '../shell/navigation
 import { CounterCard } from './CounterCard';
 import { DayCount } from './DayCount';
 
-/** Home of a read-only journal. It counts down to nothing, and brings up no memory unasked. */
+/** Home of a read-only journal. It omits the countdowns and On this day. */
 export function PastJournalHome({ endDate }: { endDate: Day }): ReactNode {
   const { startDate, names, photoIds } = useJournal().couple.data;
   const hasOpenJournal = useHasOpenJournal();

@@ -11,14 +11,14 @@ export function LostPinScreen(): ReactNode {
   const { lock } = useApp().privacy;
   const [isChoosingPin, setIsChoosingPin] = useState(false);
   // If this write fails, the next launch shows this screen again.
-  const dismiss = () => lock.acknowledgeLostPin().catch(() => undefined);
+  const dismissScreen = () => lock.acknowledgeLostPin().catch(() => undefined);
 
   if (isChoosingPin) {
     return (
       <PinSetup
         featureIcon={LOCK_ICON}
         title="Choose a new PIN"
-        onSubmit={(pin) => lock.setPin(pin, { enabled: true }).then(dismiss)}
+        onSubmit={(pin) => lock.setPin(pin, { enabled: true }).then(dismissScreen)}
         onBack={() => setIsChoosingPin(false)}
       />
     );
@@ -26,7 +26,7 @@ export function LostPinScreen(): ReactNode {
   const footer = (
     <>
       <Button label="Choose a new PIN" onPress={() => setIsChoosingPin(true)} />
-      <Button label="Not now" variant="quiet" onPress={dismiss} />
+      <Button label="Not now" variant="quiet" onPress={dismissScreen} />
     </>
   );
   return (

@@ -3,7 +3,7 @@ import Svg, { Circle, Defs, G, LinearGradient, Path, Rect, Stop } from 'react-na
 import { artworkColors as colors } from '@/theme/artwork';
 import { PhotoFan } from '@/ui/PhotoFan';
 
-/** The app's own picture: a fan of three drawn holiday photos. */
+/** The brand illustration: a `PhotoFan` of three SVG landscapes. */
 export function ScenicPhotos({ scale }: { scale: number }): ReactNode {
   const pictures = { left: <BalloonScene />, right: <CampScene />, top: <SunsetScene /> };
   return <PhotoFan pictures={pictures} sparkleTone="blush" scale={scale} />;

@@ -15,7 +15,7 @@ import { ENTER_INVITE, openRestore, openSignIn } from '../shell/navigationAction
 import { MODE_LOOKS, useEnterMode } from './modes';
 import { ScenicPhotos } from './ScenicPhotos';
 
-/** What the text, the choices and the status bar need. The photos take the rest. */
+/** The height of the text, the buttons and the status bar. `ScenicPhotos` scales to the remainder. */
 const CONTENT_HEIGHT = 530;
 const PHOTO_SCALE = { min: 0.7, max: 1.5 };
 

@@ -19,13 +19,13 @@ import { WhatIsShared } from './WhatIsShared';
 
 const TITLE = 'Partner link';
 
-const haveInvite = <Button {...ENTER_INVITE} variant="quiet" />;
+const enterInviteButton = <Button {...ENTER_INVITE} variant="quiet" />;
 
 export function PartnerLink(): ReactNode {
   const link = useLink();
   if (link) return link.linkState === 'linked' ? <Linked link={link} /> : <Inviting link={link} />;
   return (
-    <Screen title={TITLE} centered footer={haveInvite}>
+    <Screen title={TITLE} centered footer={enterInviteButton}>
       <EmptyState
         icon="link-outline"
         tone="lilac"
@@ -62,7 +62,7 @@ function Inviting({ link }: { link: Link }): ReactNode {
       {isInvited ? (
         <Button label="Cancel invite" variant="quiet" busy={cancelling.busy} onPress={cancel} />
       ) : (
-        haveInvite
+        enterInviteButton
       )}
     </>
   );

@@ -10,7 +10,7 @@ import { Text } from '@/ui/Text';
 import { useIsShortScreen } from '@/ui/useIsShortScreen';
 import { ScenicPhotos } from '../onboarding/ScenicPhotos';
 import { useLegalLinks } from '../settings/useLegalLinks';
-import { Pitch } from './Pitch';
+import { PaywallMessage } from './PaywallMessage';
 import { ProductRow } from './ProductRow';
 import { useStorefront } from './useStorefront';
 
@@ -39,7 +39,7 @@ export function Paywall({ area, onDismiss, onUnlocked, children }: PaywallProps)
         <Text role="heading" variant="title" centered>
           Unlock Fondays
         </Text>
-        <Pitch area={area} />
+        <PaywallMessage area={area} />
       </Column>
       {outcome ? <Notice tone="cream" message={outcome} /> : null}
       <Column gap="xs">
@@ -64,12 +64,12 @@ export function Paywall({ area, onDismiss, onUnlocked, children }: PaywallProps)
         )}
         {children}
       </Column>
-      <SmallPrint />
+      <LegalNotice />
     </Screen>
   );
 }
 
-function SmallPrint(): ReactNode {
+function LegalNotice(): ReactNode {
   const legalLinks = useLegalLinks();
   return (
     <Column gap="none">

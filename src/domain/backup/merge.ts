@@ -38,7 +38,7 @@ export function shouldRestoreRecord(
   if (!local) return true;
   if (exported.deletedAt || isGameRecord(exported)) return false;
   if (local.deletedAt) return true;
-  // A timestamp from a clock that ran ahead says nothing about which is newer.
+  // An `updatedAt` in the future comes from a wrong clock, so it can't order the two versions.
   const isFromFuture = Date.parse(exported.updatedAt) > now;
   return !isFromFuture && exported.changeId !== local.changeId && isLater(exported, local);
 }

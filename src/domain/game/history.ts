@@ -40,7 +40,7 @@ export function daysStillOpen(
   return days.sort().reverse().slice(0, OPEN_DAYS_IN_VIEW);
 }
 
-/** The days of the latest rounds, today's aside, whose reveal waits for a mark from this phone. */
+/** The dates of recent revealed rounds, except `today`, that lack a mark from a seat of `member`. */
 export function findUnmarkedDays(
   rounds: readonly PlayedRound[],
   marks: readonly { data: DataOf<'gameMark'> }[],

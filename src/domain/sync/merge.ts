@@ -108,7 +108,7 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
     });
   }
 
-  function gameRefusal(change: Change, crossed: boolean): string | undefined {
+  function gameRefusal(change: Change, isConcurrent: boolean): string | undefined {
     if (!isGameRecord(change)) return undefined;
     const data = change.data as DataOf<'gameAnswer'> | null;
     const ownIds = data ? [gameRecordId(data.date, data.seat)] : roundIds(change.id);
@@ -118,7 +118,7 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
     if (data && !(data.answer && data.guess)) return 'Give both an answer and a guess.';
     if (isRevealed(change.id, findAnswer)) return "An answer can't be changed after the reveal.";
     // With no replaced version to keep the other in, the first answer to arrive stands.
-    return crossed ? 'You already answered this one.' : undefined;
+    return isConcurrent ? 'You already answered this one.' : undefined;
   }
 
   function take(change: Change): ChangeResult {
@@ -135,13 +135,13 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
     revision.updatedAt = clampStamp(revision.updatedAt, current, now);
     revision.deletedAt &&= clampStamp(revision.deletedAt, undefined, now);
     const wasClamped = revision.updatedAt !== change.updatedAt;
-    // Of one device's two changes, the later stamp was edited from the earlier. A clamp breaks this,
-    // because a delayed request gets a later stamp than the edits that followed it.
+    // `updatedAt` orders the changes of one device, unless it was clamped: a delayed request then
+    // gets a later timestamp than the edits that followed it.
     const isSequential = current?.deviceId === deviceId && !wasClamped && !current.wasClamped;
     // A base above the current version is one that a restore took back, and it followed this row.
     const isUnseen = !!current && current.version > (baseVersion ?? 0);
-    const crossed = isUnseen && !isSequential;
-    const reason = gameRefusal(change, crossed);
+    const isConcurrent = isUnseen && !isSequential;
+    const reason = gameRefusal(change, isConcurrent);
     if (reason)
       return { ...refused(changeId, reason), ...(current && { current: shown(current) }) };
 
@@ -150,7 +150,7 @@ export function mergeChanges(input: MergeInput): MergeOutcome {
       return { changeId, status: 'superseded', current: shown(current) };
     }
 
-    if (crossed) keepLoser(current, revision);
+    if (isConcurrent) keepLoser(current, revision);
     const earlierChangeIds = earlier.slice(0, REMEMBERED_CHANGES);
     const row = write({ ...revision, deviceId, earlierChangeIds, wasClamped });
     if (row.kind === 'gameAnswer' && isRevealed(row.id, findAnswer)) {

@@ -154,6 +154,6 @@ export async function planRestore(app: Fondays, backup: Contents): Promise<Resto
   };
 }
 
-export function changesNothing({ changesJournals, vault }: RestorePlan): boolean {
+export function isEmptyPlan({ changesJournals, vault }: RestorePlan): boolean {
   return !changesJournals && vault.length === 0;
 }

@@ -22,7 +22,7 @@ const BENEFITS: Record<Area, string[]> = {
 };
 
 /** Why access has ended or, for a user who never had it, what a purchase gives. */
-export function Pitch({ area }: { area: Area }): ReactNode {
+export function PaywallMessage({ area }: { area: Area }): ReactNode {
   const link = useLink();
   const hasPurchasedBefore = useSetting('entitlement').product !== null;
   if (link?.seat === 'partner' && area !== 'single') {

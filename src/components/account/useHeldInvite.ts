@@ -10,7 +10,8 @@ export function useHeldInvite(): void {
     // Before `ready`, Android reports the path as `/` even if a link launched the app.
     return navigation.addListener('ready', () => {
       const { heldInvite } = account.status.getState();
-      const isInviteOpen = navigation.getCurrentRoute()?.name === 'invite/[code]';
+      const route = navigation.getCurrentRoute() as { name: string } | undefined;
+      const isInviteOpen = route?.name === 'invite/[code]';
       if (heldInvite && !isInviteOpen) router.navigate(`/invite/${heldInvite}`);
     });
   }, [account, navigation]);

@@ -1,4 +1,4 @@
-import { router, usePathname } from 'expo-router';
+import { usePathname } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import { openSignIn } from '../shell/navigationActions';
 import { useAccount } from './useAccount';

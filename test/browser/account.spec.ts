@@ -122,7 +122,7 @@ test("a second device's own journal is brought in without overwriting the accoun
   const couple = { startDate: '2023-05-05', names: ['Al', 'Sammy'] };
   const second = await openPhone({ cloud, seed: { couple, records: [memory('Tablet note')] } });
   await second.tap('Settings', 'Cloud sync', 'Sync this phone');
-  await enterEmailAndCode(used, cloud, email);
+  await enterEmailAndCode(second, cloud, email);
   await second.sees('Bring in 1 entry?');
   await second.page.goto('/');
   await second.sees('a partner who joins will see');

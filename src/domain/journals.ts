@@ -1,6 +1,7 @@
 // A user has one personal journal and any number of couple journals, at most one of them open.
 import type { Instant } from './days';
 import type { Entitlement } from './entitlement';
+import { compareText } from './text';
 
 export const PERSONAL = 'personal';
 export const SEATS = ['owner', 'partner'] as const;
@@ -31,4 +32,13 @@ export function nameAt(names: readonly [string, string], seat: Seat): string {
 
 export function openJournalOf(journals: readonly CoupleJournal[]): CoupleJournal | undefined {
   return journals.find((journal) => journal.closedAt === null);
+}
+
+export function listPastJournals(journals: readonly CoupleJournal[]): CoupleJournal[] {
+  return journals.filter((journal) => journal.closedAt !== null);
+}
+
+/** Sorts journals by `closedAt`, with the open one last. */
+export function compareByClosedAt(a: CoupleJournal, b: CoupleJournal): number {
+  return compareText(a.closedAt ?? 'open', b.closedAt ?? 'open');
 }

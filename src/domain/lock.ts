@@ -11,13 +11,13 @@ const LOCKOUT_MS = 30_000;
 const RESET_DELAY_MS = DAY_MS;
 const CLOCK_JITTER_MS = 2000;
 
-export interface ClockReading {
+export interface ClockSample {
   wall: number;
   monotonic: number;
 }
 
 /** Also true if the wall clock was set back between the two readings. */
-export function hasElapsed(durationMs: number, from: ClockReading, to: ClockReading): boolean {
+export function hasElapsed(durationMs: number, from: ClockSample, to: ClockSample): boolean {
   const wallMs = to.wall - from.wall;
   const monotonicMs = to.monotonic - from.monotonic;
   return Math.max(wallMs, monotonicMs) >= durationMs || wallMs < monotonicMs - CLOCK_JITTER_MS;

@@ -2,6 +2,7 @@ import type { Readable } from 'node:stream';
 import { PERSONAL } from '@/domain/journals';
 import { hasSignature, JPEG_SIGNATURE, SEALED_SIGNATURE } from '@/domain/photos';
 import { LIMITS, type MediaRef, type UploadQuery } from '@/domain/sync/protocol';
+import { formatCount } from '@/domain/text';
 import { MEGABYTE } from '@/domain/units';
 import type { Sql } from './database';
 import { changeHolding, HELD, heldAmong, holdingsOf, type Holding } from './journals';
@@ -57,7 +58,7 @@ async function checkTakes(sql: Sql, holding: Holding, photoId: string): Promise<
 function checkRoom({ settings }: Resources, holdings: Holding[], bytes: number): void {
   const limit = settings.PHOTO_MB_PER_ACCOUNT;
   if (holdings.reduce((sum, { photoBytes }) => sum + photoBytes, bytes) <= limit * MEGABYTE) return;
-  const message = `Your account's storage is full: it holds ${limit.toLocaleString('en')} MB of photos.`;
+  const message = `Your account's storage is full: it holds ${formatCount(limit)} MB of photos.`;
   throw new Refusal('storage_full', { message });
 }
 

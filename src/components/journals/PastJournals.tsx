@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { listPastJournals } from '@/domain/journals';
 import { useSetting } from '@/state/hooks';
 import { useHasOpenJournal } from '@/state/journalHooks';
 import { ListScreen } from '@/ui/ListScreen';
@@ -6,7 +7,7 @@ import { START_NEW_JOURNAL } from '../shell/navigationActions';
 import { PastJournalCard } from './PastJournalCard';
 
 export function PastJournals(): ReactNode {
-  const past = useSetting('journals').filter(({ closedAt }) => closedAt !== null);
+  const past = listPastJournals(useSetting('journals'));
   return (
     <ListScreen
       title="Past journals"

@@ -2,7 +2,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import type { Area } from '@/domain/entitlement';
-import { PERSONAL } from '@/domain/journals';
+import { listPastJournals, PERSONAL } from '@/domain/journals';
 import { formatCoupleNames } from '@/domain/names';
 import { PROFILE_ID } from '@/domain/records/kinds';
 import { counted } from '@/domain/text';
@@ -30,7 +30,7 @@ export function CoupleRow(): ReactNode {
 }
 
 export function PastJournalsRow(): ReactNode {
-  const count = useSetting('journals').filter(({ closedAt }) => closedAt !== null).length;
+  const count = listPastJournals(useSetting('journals')).length;
   return (
     <ListRow
       title="Past journals"

@@ -2,12 +2,11 @@
 // so a later edit wins wherever it was made, and restoring twice changes nothing.
 import { toInstant } from '../days';
 import { NO_ENTITLEMENT } from '../entitlement';
-import { openJournalOf, type CoupleJournal } from '../journals';
+import { compareByClosedAt, openJournalOf, type CoupleJournal } from '../journals';
 import type { LocalRecord, Revision } from '../records/record';
 import { holdsSeatOf, isGameRecord } from '../sync/secrecy';
 import { isLater, stampAfter } from '../sync/stamps';
 import { membershipIn } from '../sync/standing';
-import { compareText } from '../text';
 import type { Contents } from './format';
 
 /**
@@ -26,7 +25,7 @@ export function mergeJournals(
     merged.push({ id, seat, ...defaults, closedAt: isOpen ? null : (closedAt ?? exportedAt) });
   }
   if (merged.length === local.length) return merged;
-  return merged.sort((a, b) => compareText(a.closedAt ?? 'open', b.closedAt ?? 'open'));
+  return merged.sort(compareByClosedAt);
 }
 
 /** Whether restoring `exported` changes `local`. A restore never deletes. */

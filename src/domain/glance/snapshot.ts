@@ -11,7 +11,7 @@ import { comingOccasions, type Occasion } from '../specialDays';
 
 const EVENTS_KEPT = 100;
 const DAYS_LOOKED_AHEAD = 2000;
-// `comingOccasions` names each yearly day once and three milestones, so it misses none this near.
+// `comingOccasions` is complete for the next year, so a shorter step misses none.
 const DAYS_PER_LOOK = 200;
 
 type ComingDay = Pick<Occasion, 'id' | 'title' | 'date'>;

@@ -1,3 +1,4 @@
+import { findPartitionIndex } from '../binarySearch';
 import { getMonthIndex, type Day } from '../days';
 import type { Formats } from '../formats';
 
@@ -33,21 +34,6 @@ export function boundsOf(latestFirst: readonly { data: { date: Day } }[], today:
   const first = latestFirst.at(-1)?.data.date ?? today;
   const last = latestFirst[0]?.data.date ?? today;
   return [first < today ? first : today, last > today ? last : today];
-}
-
-/** Binary search for the first item that satisfies `predicate`, which all later items must too. */
-function findPartitionIndex<Item>(
-  items: readonly Item[],
-  predicate: (item: Item) => boolean,
-): number {
-  let low = 0;
-  let high = items.length;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (predicate(items[middle] as Item)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
 }
 
 /** The items of `latestFirst` whose date is in `range`. */

@@ -1,7 +1,7 @@
 // How a device's list of couple journals follows the server's. No journal ever leaves the list this
 // way, and one that was unlinked never opens again.
 import type { Instant } from '../days';
-import { openJournalOf, type CoupleJournal } from '../journals';
+import { compareByClosedAt, openJournalOf, type CoupleJournal } from '../journals';
 import { compareText } from '../text';
 import type { Couple } from './protocol';
 import type { Membership } from './secrecy';
@@ -30,9 +30,7 @@ export function withCouples(
   const others = journals
     .filter((journal) => !named.some(({ id }) => id === journal.id))
     .map((own) => (openJournalOf(named) ? { ...own, closedAt: own.closedAt ?? now } : own));
-  return [...others, ...named].sort(
-    (a, b) => compareText(a.closedAt ?? 'open', b.closedAt ?? 'open') || compareText(a.id, b.id),
-  );
+  return [...others, ...named].sort((a, b) => compareByClosedAt(a, b) || compareText(a.id, b.id));
 }
 
 /**

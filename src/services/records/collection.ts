@@ -5,7 +5,7 @@ import { isKind, rulesOf } from '@/domain/records/kinds';
 import type { LocalRecord } from '@/domain/records/record';
 import { compareText } from '@/domain/text';
 import type { KeyValueStorage } from '../device/storage';
-import { resorted } from './resorted';
+import { insertSorted } from './insertSorted';
 
 // With the limit on a record's length, this keeps a chunk under Android's 2 MB for one value.
 const RECORDS_PER_CHUNK = 32;
@@ -80,7 +80,7 @@ export class Collection {
     if (this.unsorted.size === 0) return this.sorted;
     const when = isKind(this.kind) ? rulesOf(this.kind).when : undefined;
     const arrivals = Array.from(this.unsorted, (id) => this.records.get(id));
-    this.sorted = resorted(
+    this.sorted = insertSorted(
       this.sorted.filter(({ id }) => !this.unsorted.has(id)),
       arrivals.filter((record): record is LocalRecord => record?.deletedAt === null),
       (a, b) =>

@@ -1,4 +1,4 @@
-import { hasElapsed, type ClockReading } from '@/domain/lock';
+import { hasElapsed, type ClockSample } from '@/domain/lock';
 import type { Presence } from '@/services/device/system';
 import type { Core } from '../core';
 
@@ -8,7 +8,7 @@ export function watchBackgroundTime(
   timeoutMs: number,
   listener: (presence: Presence, hasTimedOut: boolean) => void,
 ): void {
-  let backgroundedAt: ClockReading | undefined;
+  let backgroundedAt: ClockSample | undefined;
   onClose(
     system.presence.subscribe((presence) => {
       const now = { wall: system.now(), monotonic: performance.now() };

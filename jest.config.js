@@ -15,6 +15,7 @@ const createPlatformProject = (platform) => ({
     '<rootDir>/test/phone/*.test.{ts,tsx}',
     `<rootDir>/test/phone/${platform}/*.test.{ts,tsx}`,
   ],
+  setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/test/phone/support/nativeMocks.ts'],
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
@@ -23,6 +24,10 @@ const createPlatformProject = (platform) => ({
   },
   transform: {
     'src/App\\.tsx$': ['babel-jest', { plugins: ['./test/phone/support/requireContext.js'] }],
+    'src/components/photos/PhotoPager\\.tsx$': [
+      'babel-jest',
+      { plugins: ['./test/phone/support/dynamicImport.js'] },
+    ],
   },
   transformIgnorePatterns: [
     `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,

@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageLoadEventData } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { PhotoSize } from '@/domain/photos';
@@ -7,7 +7,7 @@ import { radius, space } from '@/theme/tokens';
 import { useTheme } from '@/theme/useTheme';
 import { Icon } from './Icon';
 
-interface FrameProps {
+export interface FrameProps {
   /** Leave it out where the text beside the picture says it all. */
   label?: string;
   /** Width over height. */
@@ -17,6 +17,7 @@ interface FrameProps {
   /** Rounder, to follow the corners of a hero card. */
   inHero?: boolean;
   style?: StyleProp<ViewStyle>;
+  onLoad?(event: ImageLoadEventData): void;
   /** Chips and buttons laid over the top edge. */
   children?: ReactNode;
 }
@@ -30,6 +31,7 @@ export function Picture({
   inHero,
   style,
   children,
+  ...imageEvents
 }: FrameProps & { uri: string | null }): ReactNode {
   const ground = {
     backgroundColor: useTheme().tones.neutral.fill,
@@ -44,9 +46,12 @@ export function Picture({
           accessible={label !== ''}
           recyclingKey={uri}
           contentFit={whole ? 'contain' : 'cover'}
+          // The viewer zooms, so it needs more pixels than the view has.
+          allowDownscaling={!whole}
           // A disk cache would keep a copy of a photo after it is deleted or moved to the vault.
           cachePolicy="memory"
           style={StyleSheet.absoluteFill}
+          {...imageEvents}
         />
       ) : (
         <Icon name="image-outline" size="large" soft />

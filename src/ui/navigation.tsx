@@ -8,6 +8,8 @@ export const STACK_OPTIONS = {
   animationDuration: 160,
   // Without this, iOS's swipe-back gesture slides regardless of `animation`.
   animationMatchesGesture: true,
+  // Swipe back from the edge only: iOS 26's full-width gesture competes with the photo viewer's pan.
+  fullScreenGestureEnabled: false,
 } as const;
 
 export function PlainStack(): ReactNode {

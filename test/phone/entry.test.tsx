@@ -119,7 +119,6 @@ describe('Couple mode', () => {
     ['/memories', 'The cabin'],
     ['/memory/cabin', 'The cabin'],
     ['/memory/edit?id=cabin', '2 of 10'],
-    ['/photos?kind=memory&id=cabin&index=0', '1 of 2'],
     ['/plans', 'Row F'],
     ['/plan/opera', 'Row F'],
     ['/plan/edit', 'Time'],
@@ -138,6 +137,12 @@ describe('Couple mode', () => {
     ['/settings/backup', 'Export'],
     ['/vault', 'Choose a vault PIN'],
   ])('renders %s', expectRouteToRender);
+
+  test('loads the zoom gallery at the requested photo', async () => {
+    await launchApp('/photos?kind=memory&id=cabin&index=1');
+    expect(await screen.findByLabelText('Photo 2 of 2')).toBeOnTheScreen();
+    expect(findBareStrings()).toEqual([]);
+  });
 
   test('renders the bucket list', async () => {
     await launchApp('/plans');

@@ -8,5 +8,6 @@ export async function loadArtwork(
   text: string,
 ): Promise<{ artwork: Artwork; fallbackFontUris: string[] }> {
   const { fallbackFontUris } = await graphics.prepare(text);
-  return { artwork: await import('./artwork'), fallbackFontUris };
+  const { requireArtwork } = await import('../lazyModules');
+  return { artwork: requireArtwork(), fallbackFontUris };
 }

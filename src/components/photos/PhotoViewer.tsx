@@ -1,5 +1,4 @@
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import type { Kind } from '@/domain/records/kinds';
 import { photoIdsOf } from '@/domain/records/record';
 import { useApp } from '@/state/hooks';
@@ -36,9 +35,7 @@ export function PhotoViewer({
       ids={ids}
       startAt={startAt}
       onClose={goBack}
-      renderPhoto={(photoId, label) => (
-        <Photo id={photoId} size="full" label={label} whole style={StyleSheet.absoluteFill} />
-      )}
+      renderPhoto={(photoId, frame) => <Photo id={photoId} size="full" {...frame} />}
       renderButtons={(photoId) => (
         <>
           <MoveToVaultButton photoId={photoId} journalId={journalId} />

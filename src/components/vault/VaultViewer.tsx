@@ -1,6 +1,5 @@
 import { router, useIsFocused } from 'expo-router';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { useApp } from '@/state/hooks';
 import { useVault } from '@/state/vault/hooks';
 import { Button, IconButton } from '@/ui/Button';
@@ -37,9 +36,8 @@ export function VaultViewer({ id }: { id: string }): ReactNode {
       ids={ids}
       startAt={ids.indexOf(id)}
       onClose={goBack}
-      renderPhoto={(shownId, label) => {
+      renderPhoto={(shownId, frame) => {
         const photo = photos[ids.indexOf(shownId)];
-        const frame = { label, whole: true, style: StyleSheet.absoluteFill };
         return photo && <VaultPicture photo={photo} size="full" {...frame} />;
       }}
       renderButtons={(shownId) => (

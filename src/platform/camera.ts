@@ -6,8 +6,10 @@ import {
 } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
 import pLimit from 'p-limit';
+import type { Day } from '@/domain/days';
+import { parseExifDay } from '@/domain/exif';
 import { PHOTO_EDGE, type PhotoSize } from '@/domain/photos';
-import type { Camera } from '@/services/device/camera';
+import type { Camera, PickedPhoto } from '@/services/device/camera';
 import { PermissionDenied } from '@/services/device/permissions';
 
 const JPEG_QUALITY = 0.82;
@@ -33,7 +35,15 @@ async function takePhoto(): Promise<ImagePicker.ImagePickerResult> {
   });
 }
 
-export function createCamera(temporary: TemporaryFiles): Camera {
+function getExifDay({ exif }: ImagePicker.ImagePickerAsset): Day | undefined {
+  return parseExifDay(exif?.DateTimeOriginal);
+}
+
+export function createCamera(temporary: TemporaryFiles, getCaptureDay = getExifDay): Camera {
+  function toPickedPhotos({ assets }: ImagePicker.ImagePickerResult): PickedPhoto[] {
+    return assets?.map((asset) => ({ uri: asset.uri, captureDay: getCaptureDay(asset) })) ?? [];
+  }
+
   // A 48-megapixel photo decodes to about 200 MB: one at a time, and released as soon as it is shrunk.
   const inTurn = pLimit(1);
 
@@ -64,20 +74,21 @@ export function createCamera(temporary: TemporaryFiles): Camera {
   return {
     async pick(source, limit) {
       // The library's picker runs outside the app, and so needs no permission.
-      const { assets } = await (source === 'camera'
+      const result = await (source === 'camera'
         ? takePhoto()
         : ImagePicker.launchImageLibraryAsync({
             allowsMultipleSelection: limit > 1,
             selectionLimit: limit,
             orderedSelection: true,
+            exif: true,
           }));
-      const uris = assets?.map(({ uri }) => uri) ?? [];
-      uris.forEach((uri) => temporary.discardLater?.(uri));
-      return uris;
+      const photos = toPickedPhotos(result);
+      photos.forEach(({ uri }) => temporary.discardLater?.(uri));
+      return photos;
     },
     async recoverPicked() {
       const result = await ImagePicker.getPendingResultAsync().catch(() => null);
-      return result && 'assets' in result ? (result.assets?.map(({ uri }) => uri) ?? []) : [];
+      return result && 'assets' in result ? toPickedPhotos(result) : [];
     },
     encode: (uri) => inTurn(encode, uri).finally(() => temporary.discard(uri)),
   };

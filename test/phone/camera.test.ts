@@ -55,7 +55,16 @@ describe('pick()', () => {
   test('returns the URIs of the chosen photos', async () => {
     const { uri } = createCacheFile('ImagePicker/photo');
     ImagePicker.launchImageLibraryAsync.mockResolvedValueOnce({ assets: [{ uri }] });
-    expect(await camera.pick('photos', 3)).toEqual([uri]);
+    expect(await camera.pick('photos', 3)).toEqual([{ uri }]);
+  });
+
+  test("returns a library photo's capture day and no other EXIF field", async () => {
+    const { uri } = createCacheFile('ImagePicker/photo');
+    const exif = { DateTimeOriginal: '2021:03:14 23:59:00', GPSLatitude: 38.7 };
+    ImagePicker.launchImageLibraryAsync.mockImplementationOnce(async (options) => ({
+      assets: [{ uri, exif: options.exif ? exif : null }],
+    }));
+    expect(await camera.pick('photos', 3)).toEqual([{ uri, captureDay: '2021-03-14' }]);
   });
 
   test('rejects with PermissionDenied when camera access is denied', async () => {
@@ -91,7 +100,7 @@ describe('pick()', () => {
 describe('recoverPicked()', () => {
   test('returns a photo taken while the process was killed', async () => {
     ImagePicker.getPendingResultAsync.mockResolvedValueOnce({ assets: [{ uri: 'pending' }] });
-    expect(await camera.recoverPicked()).toEqual(['pending']);
+    expect(await camera.recoverPicked()).toEqual([{ uri: 'pending' }]);
   });
 
   test('returns no URI when the pending result is an error', async () => {

@@ -8,7 +8,9 @@ import { goBack } from '@/ui/navigation';
 import { useOverlays } from '@/ui/Overlays';
 import { TextField } from '@/ui/TextField';
 import { RecordEditor } from '../editor/RecordEditor';
+import type { Fields } from '../editor/useFields';
 import { PhotosField } from '../photos/PhotosField';
+import { usePhotoDate } from './usePhotoDate';
 
 /** A memory made from a plan or a bucket list item starts with that record's `from` id, title and date. */
 type MemoryParams = { id?: string; from?: string; title?: string; date?: string };
@@ -37,19 +39,29 @@ export function MemoryEditor({ id, from, title = '', date }: MemoryParams): Reac
         data ?? { title, date: startDay, note: '', photoIds: [], authorId: journal.seat }
       }
     >
-      {(form) => (
-        <>
-          <TextField label="Title" placeholder="What happened?" {...form.field('title')} />
-          <DateField label="Date" {...form.field('date')} />
-          <TextField
-            label="Note"
-            placeholder="The part you want to remember"
-            multiline
-            {...form.field('note')}
-          />
-          <PhotosField form={form} />
-        </>
-      )}
+      {(form) => <MemoryFields form={form} canUsePhotoDate={!id && !from} />}
     </RecordEditor>
+  );
+}
+
+interface MemoryFieldsProps {
+  form: Fields<DataOf<'memory'>>;
+  canUsePhotoDate: boolean;
+}
+
+function MemoryFields({ form, canUsePhotoDate }: MemoryFieldsProps): ReactNode {
+  const { dateField, applyCaptureDay } = usePhotoDate(form, canUsePhotoDate);
+  return (
+    <>
+      <TextField label="Title" placeholder="What happened?" {...form.field('title')} />
+      <DateField label="Date" {...dateField} />
+      <TextField
+        label="Note"
+        placeholder="The part you want to remember"
+        multiline
+        {...form.field('note')}
+      />
+      <PhotosField form={form} onCaptureDay={applyCaptureDay} />
+    </>
   );
 }

@@ -1,5 +1,7 @@
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import type { Day } from '@/domain/days';
 import { MAX_PHOTOS } from '@/domain/records/fields';
+import type { PickedPhoto } from '@/services/device/camera';
 import { useApp } from '@/state/hooks';
 import { space } from '@/theme/tokens';
 import { Field } from '@/ui/Field';
@@ -17,19 +19,22 @@ const SOURCES = [
 interface PhotosFieldProps {
   form: Fields<{ photoIds: string[] }>;
   max?: number;
+  /** Called for each added photo whose capture day is known. */
+  onCaptureDay?(captureDay: Day): void;
 }
 
 /** Edits the `photoIds` of a form. */
-export function PhotosField({ form, max = MAX_PHOTOS }: PhotosFieldProps): ReactNode {
+export function PhotosField({ form, max = MAX_PHOTOS, onCaptureDay }: PhotosFieldProps): ReactNode {
   const { camera } = useApp().services;
   const { value: ids, error } = form.field('photoIds');
   const room = max - ids.length;
-  const { pick, take, busy } = usePhotoImport(room, (id) =>
-    form.update('photoIds', (current) => [...current, id]),
-  );
+  const { pick, take, busy } = usePhotoImport(room, (id, captureDay) => {
+    form.update('photoIds', (current) => [...current, id]);
+    if (captureDay) onCaptureDay?.(captureDay);
+  });
 
   const takeRecovered = useEffectEvent(
-    (uris: string[]) => uris.length > 0 && form.waitFor(take(uris)),
+    (photos: PickedPhoto[]) => photos.length > 0 && form.waitFor(take(photos)),
   );
   useEffect(() => void camera.recoverPicked().then(takeRecovered), [camera]);
 

@@ -1,6 +1,7 @@
+import type { Day } from '@/domain/days';
 import { Problem } from '@/domain/problem';
 import { counted } from '@/domain/text';
-import type { Camera, PhotoSource } from '@/services/device/camera';
+import type { Camera, PickedPhoto, PhotoSource } from '@/services/device/camera';
 import { useApp } from '@/state/hooks';
 import { useAttempt } from '@/ui/useAttempt';
 
@@ -8,20 +9,23 @@ interface PhotoImport {
   /** Gives false if anything went wrong, which the user has then been told. */
   pick(source: PhotoSource): Promise<boolean>;
   /** Takes in pictures that were picked some other way. */
-  take(uris: string[]): Promise<unknown>;
+  take(photos: PickedPhoto[]): Promise<unknown>;
   busy: boolean;
 }
 
 interface PhotoKeeper extends Pick<Camera, 'pick'> {
-  keep(uri: string): Promise<unknown>;
+  keep(photo: PickedPhoto): Promise<unknown>;
 }
 
 /** Stores up to `room` pictures in the journal, handing over each id as it is ready. */
-export function usePhotoImport(room: number, onAdded: (id: string) => unknown): PhotoImport {
+export function usePhotoImport(
+  room: number,
+  onAdded: (id: string, captureDay: Day | undefined) => unknown,
+): PhotoImport {
   const { services, photoLibrary } = useApp();
   return usePhotoIntake(room, {
     pick: (source, limit) => services.camera.pick(source, limit),
-    keep: async (uri) => onAdded(await photoLibrary.add(uri)),
+    keep: async ({ uri, captureDay }) => onAdded(await photoLibrary.add(uri), captureDay),
   });
 }
 
@@ -29,11 +33,11 @@ export function usePhotoImport(room: number, onAdded: (id: string) => unknown): 
 export function usePhotoIntake(room: number, { pick, keep }: PhotoKeeper): PhotoImport {
   const { run, busy } = useAttempt();
 
-  async function store(uris: string[]): Promise<void> {
+  async function store(photos: PickedPhoto[]): Promise<void> {
     let unreadable = 0;
-    for (const uri of uris.slice(0, room)) {
+    for (const photo of photos.slice(0, room)) {
       try {
-        await keep(uri);
+        await keep(photo);
       } catch (error) {
         if (error instanceof Problem) throw error;
         unreadable++;
@@ -41,7 +45,7 @@ export function usePhotoIntake(room: number, { pick, keep }: PhotoKeeper): Photo
     }
     if (unreadable > 0)
       throw new Problem(`${counted(unreadable, 'file')} couldn't be read as a photo.`);
-    if (uris.length > room) {
+    if (photos.length > room) {
       throw new Problem(
         `There was room for ${counted(room, 'more photo')}, so the rest were left out.`,
       );
@@ -50,7 +54,7 @@ export function usePhotoIntake(room: number, { pick, keep }: PhotoKeeper): Photo
 
   return {
     pick: (source) => run(async () => store(await pick(source, room))),
-    take: (uris) => run(() => store(uris)),
+    take: (photos) => run(() => store(photos)),
     busy,
   };
 }

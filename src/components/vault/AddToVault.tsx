@@ -27,11 +27,11 @@ function SourcePicker(): ReactNode {
   const [succeeded, setSucceeded] = useState(false);
   const { pick, busy } = usePhotoIntake(MAX_PHOTOS_PER_PICK, {
     async pick(source, limit) {
-      const uris = await vault.pick(source, limit);
-      setPickedCount(Math.min(uris.length, limit));
-      return uris;
+      const photos = await vault.pick(source, limit);
+      setPickedCount(Math.min(photos.length, limit));
+      return photos;
     },
-    keep: (uri) => vault.importPicture(uri).then(() => setImportedCount((count) => count + 1)),
+    keep: ({ uri }) => vault.importPicture(uri).then(() => setImportedCount((count) => count + 1)),
   });
 
   async function importPhotos(source: PhotoSource): Promise<void> {

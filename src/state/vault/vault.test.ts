@@ -142,7 +142,10 @@ describe('adding', () => {
   test('pictures picked for the vault go there, even if the system ended the app meanwhile', async () => {
     const device = memoryDevice();
     const pick = vi.fn(() => new Promise(() => {}));
-    Object.assign(device.services.camera, { pick, recoverPicked: async () => ['private'] });
+    Object.assign(device.services.camera, {
+      pick,
+      recoverPicked: async () => [{ uri: 'private' }],
+    });
     void (await device.launch()).privacy.vault.pick('photos', 5);
     await vi.waitFor(() => expect(pick).toHaveBeenCalled());
     for (let launches = 0; launches < 2; launches++) {

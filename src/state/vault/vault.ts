@@ -94,9 +94,9 @@ export function createVault(core: Core, launchState: LaunchState): Vault {
   /** If Android killed the app during `pick`, the next editor to open would get these pictures. */
   async function importRecoveredPictures(): Promise<void> {
     if (!(await launchState.read()).pickingForVault) return;
-    const uris = await camera.recoverPicked();
+    const recoveredPhotos = await camera.recoverPicked();
     await launchState.update({ pickingForVault: false });
-    for (const uri of uris) await importPicture(uri);
+    for (const { uri } of recoveredPhotos) await importPicture(uri);
   }
 
   async function finishInterruptedMoves(): Promise<void> {

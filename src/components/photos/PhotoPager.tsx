@@ -1,5 +1,5 @@
 import { StatusBar } from 'expo-status-bar';
-import { lazy, Suspense, useRef, useState, type ReactNode } from 'react';
+import { lazy, Suspense, useDeferredValue, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { GalleryRefType } from 'react-native-zoom-toolkit';
@@ -35,6 +35,8 @@ export function PhotoPager({
   const [selectedIndex, setSelectedIndex] = useState(startAt);
   const index = Math.max(0, Math.min(selectedIndex, ids.length - 1));
   const shownId = ids[index];
+  // A deferred render skips the Suspense fallback, which React would keep on screen for 300 ms.
+  const isGalleryMounted = useDeferredValue(true, false);
 
   function turnPage(step: number): void {
     const nextIndex = (index + step + ids.length) % ids.length;
@@ -46,13 +48,15 @@ export function PhotoPager({
     <View role="main" style={styles.stage}>
       <StatusBar style="light" />
       <Suspense>
-        <ZoomGallery
-          ref={gallery}
-          ids={ids}
-          currentIndex={index}
-          renderPhoto={renderPhoto}
-          onIndexChange={setSelectedIndex}
-        />
+        {isGalleryMounted && (
+          <ZoomGallery
+            ref={gallery}
+            ids={ids}
+            currentIndex={index}
+            renderPhoto={renderPhoto}
+            onIndexChange={setSelectedIndex}
+          />
+        )}
       </Suspense>
       <Row justify="space-between" style={[styles.bar, { top }]}>
         <IconButton label="Close" icon="close" variant="onPhoto" onPress={onClose} />

@@ -18,6 +18,7 @@ export default async function ({ open, stop }) {
   await full.tap('The cabin with no signal');
   await stop(full, 'detail');
   await full.tap('Open photo 2');
+  await full.page.getByRole('img', { name: /^Photo \d/ }).waitFor();
   await stop(full, 'viewer');
   await full.tap('Close', 'Edit');
   await full.fill({ Title: 'The cabin' });

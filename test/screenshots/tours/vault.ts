@@ -24,6 +24,7 @@ export default async function ({ open, stop, cloud }) {
 
   await phone.launch('/memories');
   await phone.tap('A weekend away', 'Open photo 1');
+  await phone.page.getByRole('img', { name: /^Photo \d/ }).waitFor();
   for (const scene of SCENES) {
     await phone.tap('Move to vault');
     if (scene === SCENES[0]) await stop(phone, 'move-in');
@@ -38,6 +39,7 @@ export default async function ({ open, stop, cloud }) {
   await phone.sees(`${SCENES.length} photos`);
   await stop(phone, 'grid');
   await phone.control('Open photo').first().click();
+  await phone.page.getByRole('img', { name: /^Photo \d/ }).waitFor();
   await stop(phone, 'viewer');
   await phone.tap('Delete photo');
   await stop(phone, 'delete');

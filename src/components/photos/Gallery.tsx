@@ -1,15 +1,14 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { photoIdsOf, type Revision } from '@/domain/records/record';
-import { Column } from '@/ui/layout';
 import { Photo } from '@/ui/Photo';
 import { Touchable } from '@/ui/Touchable';
 import { PhotoGrid } from './PhotoGrid';
 
 interface GalleryProps {
   record: Revision;
-  /** The first photo large, the others in a grid, or by default both. */
-  part?: 'cover' | 'others';
+  /** The first photo large, or the others in a grid. */
+  part: 'cover' | 'others';
 }
 
 /** A record's photos. Each opens the viewer. */
@@ -28,13 +27,5 @@ export function Gallery({ record, part }: GalleryProps): ReactNode {
   const grid = others.length > 0 && (
     <PhotoGrid columns={[2, 4].includes(others.length) ? 2 : 3}>{others}</PhotoGrid>
   );
-  if (part) return part === 'cover' ? cover : grid;
-  return (
-    cover && (
-      <Column gap="sm">
-        {cover}
-        {grid}
-      </Column>
-    )
-  );
+  return part === 'cover' ? cover : grid;
 }

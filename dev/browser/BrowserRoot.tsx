@@ -2,8 +2,10 @@ import { lazy, useEffect, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { App } from '@/App';
 import type { Seed } from '../sample/seed';
+import './animationDriver';
 import { controls } from './controls';
 import { isolateFrameHistory } from './frameHistory';
+import './inactiveScreens';
 import { browserServices } from './services';
 
 const Studio = lazy(() => import('../studio/Studio'));

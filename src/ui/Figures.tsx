@@ -11,7 +11,12 @@ export function Figures({ items }: { items: readonly Figure[] }): ReactNode {
   return (
     <Row align="stretch">
       {items.map(({ value, label }, index) => (
-        <Column key={label} accessible fill gap="none" style={index > 0 && styles.ruled}>
+        <Column
+          key={label}
+          accessible
+          gap="none"
+          style={[styles.column, index > 0 && styles.ruled]}
+        >
           <Text variant="figure">{value}</Text>
           <Text variant="caption" soft>
             {label}
@@ -23,5 +28,7 @@ export function Figures({ items }: { items: readonly Figure[] }): ReactNode {
 }
 
 const useStyles = themedStyles((theme) => ({
+  // Sized by content, so that a long label borrows width from a short one before it wraps.
+  column: { flexGrow: 1, flexShrink: 1 },
   ruled: { borderLeftWidth: 1, borderColor: theme.hairline, paddingLeft: space.md },
 }));

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { chromiumOptions } from './dev/stack/chromium';
 
@@ -5,7 +6,8 @@ export default defineConfig({
   testDir: 'test/browser',
   fullyParallel: true,
   forbidOnly: !!process.env.CI,
-  workers: process.env.CI ? '100%' : '50%',
+  // Each worker runs a browser, a server and its PostgreSQL connections.
+  workers: Math.min(availableParallelism(), 4),
   timeout: 180_000,
   expect: { timeout: 20_000 },
   reporter: 'list',

@@ -6,5 +6,6 @@ const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.dirname(__dirname)];
 config.resolver.assetExts.push('wasm', 'woff2');
 config.transformer.getTransformOptions = production.transformer.getTransformOptions;
+config.cacheVersion = production.cacheVersion;
 
 module.exports = config;
